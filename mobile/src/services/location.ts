@@ -1,0 +1,14 @@
+import type { PermissionGate } from './permissions';
+import type { Unsubscribe } from './subscription';
+
+export interface LocationFix {
+  lat: number;
+  lon: number;
+  accuracyM: number;
+}
+
+/** Foreground location only. */
+export interface LocationService extends PermissionGate {
+  /** `onUnavailable` reports that no provider delivers fixes, such as with GPS switched off. */
+  watchPosition(onFix: (fix: LocationFix) => void, onUnavailable: () => void): Unsubscribe;
+}
