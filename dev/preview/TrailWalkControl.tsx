@@ -1,0 +1,3 @@
+export function TrailWalkControl(_: { simulator: unknown }) {
+  return null;
+}
