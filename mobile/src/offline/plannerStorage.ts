@@ -1,0 +1,62 @@
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+
+import type { KeyValueStorage } from '../services/keyValueStorage';
+import { parseJson } from '../utils/json';
+import { EMPTY_PLANNER, plannerSchema, type Planner } from '../utils/plannerItems';
+
+const STORAGE_KEY = 'planner';
+const FORMAT_VERSION = 1;
+
+const versionSchema = z.object({ formatVersion: z.number() });
+const writeMutex = new Mutex();
+
+export class UnreadablePlannerError extends Error {
+  constructor(readonly reason: 'corrupt' | 'newerFormat') {
+    super(`The stored planner is unreadable: reason=${reason}`);
+  }
+}
+
+/** Rejects with `UnreadablePlannerError` if the data is corrupt or a newer app wrote it. */
+export async function loadPlanner(storage: KeyValueStorage): Promise<Planner> {
+  const text = await storage.getItem(STORAGE_KEY);
+  if (text === null) {
+    return EMPTY_PLANNER;
+  }
+  const header = parseJson(text, versionSchema);
+  if (header && header.formatVersion > FORMAT_VERSION) {
+    throw new UnreadablePlannerError('newerFormat');
+  }
+  const planner = parseJson(text, plannerSchema);
+  if (!planner) {
+    throw new UnreadablePlannerError('corrupt');
+  }
+  return planner;
+}
+
+/**
+ * Applies `update` to the stored planner and returns the result. Updates run one at a time.
+ * Nothing is written if the stored data is unreadable or the result is invalid.
+ */
+export function updatePlanner(
+  storage: KeyValueStorage,
+  update: (planner: Planner) => Planner,
+): Promise<Planner> {
+  return writeMutex.runExclusive(async () => {
+    const planner = plannerSchema.parse(update(await loadPlanner(storage)));
+    const document = { formatVersion: FORMAT_VERSION, ...planner };
+    await storage.setItem(STORAGE_KEY, JSON.stringify(document));
+    return planner;
+  });
+}
+
+/** Starts an empty planner. The previous data stays under a timestamped key. */
+export function archivePlanner(storage: KeyValueStorage): Promise<void> {
+  return writeMutex.runExclusive(async () => {
+    const text = await storage.getItem(STORAGE_KEY);
+    if (text !== null) {
+      await storage.setItem(`${STORAGE_KEY}.archived.${Date.now()}`, text);
+      await storage.removeItem(STORAGE_KEY);
+    }
+  });
+}
