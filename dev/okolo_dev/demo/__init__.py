@@ -1,0 +1,1 @@
+"""Loads the demo town into an empty installation."""
