@@ -1,0 +1,3 @@
+import { defineTranslations } from '../../i18n/defineTranslations';
+
+export const baseMapTranslations = defineTranslations({ en: {}, pl: {} });

@@ -1,0 +1,30 @@
+import type { Localized } from '@okolo/common/localized';
+import type { LucideIcon } from 'lucide-react';
+
+export type ContentStatus = 'draft' | 'published';
+
+export interface ContentItem {
+  id: string;
+  revision: number;
+  status: ContentStatus;
+  updatedAt: string;
+}
+
+export interface ItemPage<Item> {
+  items: Item[];
+  total: number;
+  page: number;
+  pageSize: number;
+}
+
+/** What the shared list and form need to know about one kind of content. */
+export interface ContentType<Item extends ContentItem> {
+  /** The collection's path, in the API and in the console. */
+  path: string;
+  /** Holds the keys `title`, `create`, `newItem`, `empty` and `deleteWarning`. */
+  namespace: 'places' | 'audioStops' | 'trails' | 'news' | 'events';
+  icon: LucideIcon;
+  getTitle: (item: Item) => Localized;
+  /** The fields that count towards an item's language completeness. */
+  getLocalizedFields: (item: Item) => Localized[];
+}

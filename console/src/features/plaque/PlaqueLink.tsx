@@ -1,0 +1,5 @@
+import type { ApiSchemas } from '@okolo/common/api';
+
+export function PlaqueLink(_props: { place: ApiSchemas['Place'] }) {
+  return null;
+}

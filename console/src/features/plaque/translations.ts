@@ -1,0 +1,3 @@
+import { defineTranslations } from '../../i18n/defineTranslations';
+
+export const plaqueTranslations = defineTranslations({ en: {}, pl: {} });

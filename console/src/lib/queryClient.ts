@@ -1,0 +1,17 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import { getApiError } from './apiErrors';
+
+export const queryClient: QueryClient = new QueryClient({
+  defaultOptions: {
+    // 'always' turns being offline into an error with Retry, instead of an endless wait.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: (failureCount, error) => failureCount < 1 && !getApiError(error),
+    },
+    mutations: { networkMode: 'always' },
+  },
+  // Most writes affect several views (lists, dashboard, pending changes), so all are refreshed.
+  mutationCache: new MutationCache({ onSuccess: () => void queryClient.invalidateQueries() }),
+});
