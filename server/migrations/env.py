@@ -1,0 +1,11 @@
+"""Alembic's environment. Flask-Migrate runs it inside the application context."""
+
+from alembic import context
+
+from okolo.database import Base
+from okolo.extensions import db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

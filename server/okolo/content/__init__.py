@@ -1,0 +1,1 @@
+"""The town, its places, audio stops, news and events."""

@@ -1,0 +1,1 @@
+"""Background jobs whose status the console follows."""

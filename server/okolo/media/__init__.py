@@ -1,0 +1,1 @@
+"""Content-addressed assets and the encoding of uploads."""

@@ -1,0 +1,1 @@
+"""Place and trail proposals from the base map's extract."""

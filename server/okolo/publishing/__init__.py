@@ -1,0 +1,1 @@
+"""Content packages, versions and the feed."""

@@ -1,0 +1,1 @@
+"""Push notices and device tokens."""

@@ -1,0 +1,40 @@
+"""Cross-origin policy and security headers."""
+
+from flask import Flask, Response
+from flask_cors import CORS
+
+# What the app and the town's website read. Any origin may; none of it depends on a token.
+OPEN_PATH_PATTERN = r"^/(assets|content|devices|feed|glyphs|notices|public|weather)(/.*)?$"
+PREFLIGHT_MAX_AGE_SEC = 3600
+
+# A view that serves HTML sets its own Content-Security-Policy, and a cacheable one Cache-Control.
+DEFAULT_HEADERS = {
+    "Cache-Control": "no-store",
+    "Content-Security-Policy": "default-src 'none'; frame-ancestors 'none'",
+    "Referrer-Policy": "no-referrer",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+def configure_security(app: Flask) -> None:
+    CORS(
+        app,
+        resources={
+            OPEN_PATH_PATTERN: {
+                "origins": "*",
+                "send_wildcard": True,
+                "expose_headers": ["ETag", "Content-Range"],
+            },
+            r"/.*": {"origins": app.config["CORS_ORIGINS"]},
+        },
+        max_age=PREFLIGHT_MAX_AGE_SEC,
+    )
+    app.after_request(_add_default_headers)
+
+
+def _add_default_headers(response: Response) -> Response:
+    present_names = set(response.headers.keys())
+    for name, value in DEFAULT_HEADERS.items():
+        if name not in present_names:
+            response.headers.add(name, value)
+    return response

@@ -1,0 +1,1 @@
+"""The public API, feeds and pages for the town's website."""
