@@ -4,7 +4,7 @@ import argparse
 import sys
 from pathlib import Path
 
-from okolo.basemap.bounds import Bounds
+from okolo.basemap.bounding_box import BoundingBox
 from okolo.basemap.builder import build_tile_pack
 from okolo.basemap.extract import ExtractError
 
@@ -21,7 +21,7 @@ def main() -> None:
         help="clip to these degrees (default: the bounds in the extract's header)",
     )
     arguments = parser.parse_args()
-    town_bounds = Bounds(*arguments.bounds) if arguments.bounds else None
+    town_bounds = BoundingBox(*arguments.bounds) if arguments.bounds else None
     try:
         bounds = build_tile_pack(arguments.input, arguments.output, town_bounds)
     except (ExtractError, OSError) as error:

@@ -10,7 +10,7 @@ import shapely
 from pmtiles.tile import Compression, TileType, zxy_to_tileid
 from pmtiles.writer import Writer
 
-from okolo.basemap.bounds import Bounds
+from okolo.basemap.bounding_box import BoundingBox
 from okolo.basemap.extract import ExtractError, open_extract
 from okolo.basemap.feature_reader import FeatureList, read_features
 from okolo.basemap.feature_table import FeatureTable, create_feature_table
@@ -20,7 +20,7 @@ from okolo.basemap.tiling import generate_tiles, get_tile_ranges
 
 # About 80 x 80 km in Central Europe. A larger pack is too big a download for a phone.
 MAX_TILE_COUNT = 10_000
-MERCATOR_BOUNDS = Bounds(-180, -85.05, 180, 85.05)
+MERCATOR_BOUNDS = BoundingBox(-180, -85.05, 180, 85.05)
 # About 200 m.
 ESTIMATED_BOUNDS_MARGIN_DEGREES = 0.002
 GZIP_LEVEL = 6
@@ -29,12 +29,16 @@ READING_PROGRESS = 0.4
 ProgressCallback = Callable[[float], None]
 
 
+def ignore_progress(_fraction: float) -> None:
+    """The ProgressCallback of a caller that shows no progress."""
+
+
 def build_tile_pack(
     input_path: Path,
     output_path: Path,
-    town_bounds: Bounds | None = None,
-    report_progress: ProgressCallback = lambda _fraction: None,
-) -> Bounds:
+    town_bounds: BoundingBox | None = None,
+    report_progress: ProgressCallback = ignore_progress,
+) -> BoundingBox:
     """Write the tile pack and return its bounds: the extract's, limited to `town_bounds`.
 
     Raises ExtractError before `output_path` is opened if the extract is unusable.
@@ -55,7 +59,9 @@ def build_tile_pack(
     return bounds
 
 
-def _select_bounds(extract_bounds: Bounds | None, town_bounds: Bounds | None) -> Bounds | None:
+def _select_bounds(
+    extract_bounds: BoundingBox | None, town_bounds: BoundingBox | None
+) -> BoundingBox | None:
     if not extract_bounds or not town_bounds:
         return extract_bounds or town_bounds
     bounds = extract_bounds.intersect_with(town_bounds)
@@ -67,17 +73,17 @@ def _select_bounds(extract_bounds: Bounds | None, town_bounds: Bounds | None) ->
     return bounds
 
 
-def _estimate_bounds(features: FeatureList) -> Bounds:
+def _estimate_bounds(features: FeatureList) -> BoundingBox:
     """Ignore the outermost 1% of vertices: a complete river or road can extend far outside."""
     coordinates = shapely.get_coordinates(features.geometries)
     if len(coordinates) == 0:
         raise _create_no_features_error()
     minimum, maximum = np.percentile(coordinates, [1, 99], axis=0, method="nearest")
     margin = ESTIMATED_BOUNDS_MARGIN_DEGREES
-    return Bounds(*np.concatenate([minimum - margin, maximum + margin]).round(7).tolist())
+    return BoundingBox(*np.concatenate([minimum - margin, maximum + margin]).round(7).tolist())
 
 
-def _check_tile_count(bounds: Bounds) -> None:
+def _check_tile_count(bounds: BoundingBox) -> None:
     columns, rows = get_tile_ranges(bounds, MAX_ZOOM)
     is_projectable = bounds.intersect_with(MERCATOR_BOUNDS) == bounds
     if not is_projectable or len(columns) * len(rows) > MAX_TILE_COUNT:
@@ -95,7 +101,7 @@ def _create_no_features_error() -> ExtractError:
 
 
 def _write_tile_pack(
-    table: FeatureTable, bounds: Bounds, output_path: Path, report_progress: ProgressCallback
+    table: FeatureTable, bounds: BoundingBox, output_path: Path, report_progress: ProgressCallback
 ) -> None:
     with output_path.open("wb") as output_file:
         writer = Writer(output_file)
@@ -121,7 +127,7 @@ def _get_tile_id(tile: Tile) -> int:
     return int(zxy_to_tileid(tile.zoom, tile.x, tile.y))
 
 
-def _create_header(bounds: Bounds) -> dict[str, object]:
+def _create_header(bounds: BoundingBox) -> dict[str, object]:
     return {
         "tile_type": TileType.MVT,
         "tile_compression": Compression.GZIP,

@@ -7,11 +7,10 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from typing import BinaryIO
 
 import osmium
 
-from okolo.basemap.bounds import Bounds
+from okolo.basemap.bounding_box import BoundingBox
 
 MAX_EXTRACT_BYTES = 200 * 1024 * 1024
 SIGNATURE_BYTES = 4096
@@ -34,13 +33,13 @@ class Extract:
     """`file` is PBF, sorted by type and id. `bounds` is None if its header has none."""
 
     file: osmium.io.File
-    bounds: Bounds | None
+    bounds: BoundingBox | None
 
 
-def detect_format(stream: BinaryIO) -> str:
-    """Return "osm.pbf", "osm" or "osm.gz" from the first bytes, and rewind `stream`."""
-    signature = stream.read(SIGNATURE_BYTES)
-    stream.seek(0)
+def detect_format(path: Path) -> str:
+    """Return "osm.pbf", "osm" or "osm.gz" from the file's first bytes, or raise ExtractError."""
+    with path.open("rb") as file:
+        signature = file.read(SIGNATURE_BYTES)
     if not signature:
         raise ExtractError("extract_empty", "The extract file is empty (0 bytes).")
     if signature.startswith(PBF_SIGNATURE, 4):
@@ -57,8 +56,7 @@ def detect_format(stream: BinaryIO) -> str:
 @contextmanager
 def open_extract(path: Path) -> Iterator[Extract]:
     """Yield the extract at `path`. Parser errors inside the block become ExtractError."""
-    with path.open("rb") as stream:
-        file_format = detect_format(stream)
+    file_format = detect_format(path)
     with TemporaryDirectory() as directory_name, _convert_parser_errors():
         # osmium takes the format from the file name, and `path` can have any name.
         input_path = Path(directory_name, f"input.{file_format.removesuffix('.gz')}")
@@ -117,8 +115,10 @@ def _write_sorted_copy(input_path: Path) -> Path:
     return sorted_path
 
 
-def _get_header_bounds(header: osmium.io.Header) -> Bounds | None:
+def _get_header_bounds(header: osmium.io.Header) -> BoundingBox | None:
     box = header.box()
     if not box.valid() or box.size() == 0:
         return None
-    return Bounds(box.bottom_left.lon, box.bottom_left.lat, box.top_right.lon, box.top_right.lat)
+    return BoundingBox(
+        box.bottom_left.lon, box.bottom_left.lat, box.top_right.lon, box.top_right.lat
+    )

@@ -2,13 +2,14 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass, field
+from typing import NamedTuple
 
 import numpy as np
 import osmium
 import shapely
 
 from okolo.basemap import tag_rules
-from okolo.basemap.bounds import Bounds
+from okolo.basemap.bounding_box import BoundingBox
 from okolo.basemap.classification import Attributes, classify_area, classify_line, classify_point
 from okolo.basemap.extract import Extract
 from okolo.basemap.geometry import (
@@ -37,12 +38,18 @@ class FeatureList:
         self.geometries.extend(geometries)
 
 
+class _Multipolygon(NamedTuple):
+    attributes: Attributes
+    way_ids: list[int]
+    outer_way_ids: list[int]
+
+
 class _WkbBuffer:
     """Collects WKB strings, and converts a batch of them in one vectorised call."""
 
-    def __init__(self, features: FeatureList, bounds: Bounds | None, *, is_area: bool) -> None:
+    def __init__(self, features: FeatureList, bounds: BoundingBox | None, *, is_area: bool) -> None:
         self._features = features
-        self._box = shapely.box(*(bounds or Bounds(-180, -90, 180, 90)))
+        self._box = shapely.box(*(bounds or BoundingBox(-180, -90, 180, 90)))
         self._is_area = is_area
         self._attributes: list[Attributes] = []
         self._wkbs: list[str] = []
@@ -62,10 +69,10 @@ class _WkbBuffer:
         self._attributes, self._wkbs = [], []
 
 
-def read_features(extract: Extract, bounds: Bounds | None) -> FeatureList:
+def read_features(extract: Extract, bounds: BoundingBox | None) -> FeatureList:
     """Return the features of `extract`. Those far outside `bounds` may be omitted."""
     multipolygons = list(_read_multipolygons(extract))
-    member_ids = {way_id for _, way_ids in multipolygons for way_id in way_ids}
+    member_ids = {way_id for multipolygon in multipolygons for way_id in multipolygon.way_ids}
     member_wkbs: dict[int, str] = {}
     features = FeatureList()
     points_and_lines = _WkbBuffer(features, bounds, is_area=False)
@@ -89,15 +96,18 @@ def read_features(extract: Extract, bounds: Bounds | None) -> FeatureList:
     points_and_lines.flush()
     areas.flush()
 
-    for attributes, way_ids in multipolygons:
-        if wkbs := [member_wkbs[way_id] for way_id in way_ids if way_id in member_wkbs]:
+    for attributes, way_ids, outer_way_ids in multipolygons:
+        # Without any outer way, the holes would be drawn as the area.
+        if any(way_id in member_wkbs for way_id in outer_way_ids):
+            wkbs = [member_wkbs[way_id] for way_id in way_ids if way_id in member_wkbs]
             features.add_features([attributes], np.array([assemble_multipolygon(wkbs)]))
     return features
 
 
-def _read_multipolygons(extract: Extract) -> Iterator[tuple[Attributes, list[int]]]:
-    """Yield the attributes and member way ids of each drawn multipolygon relation."""
+def _read_multipolygons(extract: Extract) -> Iterator[_Multipolygon]:
     processor = osmium.FileProcessor(extract.file, osmium.osm.RELATION)
     for relation in processor.with_filter(osmium.filter.TagFilter(("type", "multipolygon"))):
         if isinstance(relation, osmium.osm.Relation) and (area := classify_area(relation.tags)):
-            yield area, sorted({member.ref for member in relation.members if member.type == "w"})
+            roles = {member.ref: member.role for member in relation.members if member.type == "w"}
+            outer_way_ids = [way_id for way_id, role in roles.items() if role != "inner"]
+            yield _Multipolygon(area, list(roles), outer_way_ids)

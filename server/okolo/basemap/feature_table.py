@@ -7,7 +7,7 @@ import shapely
 from numpy.typing import NDArray
 
 from okolo.basemap import tag_rules
-from okolo.basemap.bounds import Bounds
+from okolo.basemap.bounding_box import BoundingBox
 from okolo.basemap.classification import Attributes
 from okolo.basemap.feature_reader import COASTLINE, FeatureList
 from okolo.basemap.geometry import GeometryArray, IndexArray, assemble_sea
@@ -44,7 +44,7 @@ def clip_geometries(
     return clipped
 
 
-def create_feature_table(features: FeatureList, bounds: Bounds) -> FeatureTable:
+def create_feature_table(features: FeatureList, bounds: BoundingBox) -> FeatureTable:
     rows = _clip_features(_replace_coastlines(features, bounds), bounds)
     _move_area_labels_to_points(rows)
     attributes = sorted(set(rows.attributes))
@@ -58,7 +58,7 @@ def create_feature_table(features: FeatureList, bounds: Bounds) -> FeatureTable:
     return FeatureTable(attributes, attribute_indices[order], projected)
 
 
-def _replace_coastlines(features: FeatureList, bounds: Bounds) -> FeatureList:
+def _replace_coastlines(features: FeatureList, bounds: BoundingBox) -> FeatureList:
     is_coastline = np.array([value is COASTLINE for value in features.attributes], dtype=bool)
     if not is_coastline.any():
         return features
@@ -70,7 +70,7 @@ def _replace_coastlines(features: FeatureList, bounds: Bounds) -> FeatureList:
     )
 
 
-def _clip_features(features: FeatureList, bounds: Bounds) -> FeatureList:
+def _clip_features(features: FeatureList, bounds: BoundingBox) -> FeatureList:
     geometries = clip_geometries(np.array(features.geometries, dtype=object), bounds)
     indices = np.flatnonzero(~shapely.is_empty(geometries))
     return FeatureList([features.attributes[i] for i in indices], list(geometries[indices]))

@@ -8,7 +8,7 @@ import osmium
 import shapely
 from numpy.typing import NDArray
 
-from okolo.basemap.bounds import Bounds
+from okolo.basemap.bounding_box import BoundingBox
 
 GeometryArray = NDArray[np.object_]
 IndexArray = NDArray[np.intp]
@@ -76,7 +76,7 @@ def _connect_open_ends(chains: GeometryArray) -> list[shapely.LineString]:
     return connectors
 
 
-def assemble_sea(coastlines: GeometryArray, bounds: Bounds) -> GeometryArray:
+def assemble_sea(coastlines: GeometryArray, bounds: BoundingBox) -> GeometryArray:
     """Return the polygons of `bounds` to the right of `coastlines`, where OSM has the sea."""
     lines = shapely.get_parts(coastlines)
     outline = shapely.box(*bounds).exterior

@@ -1,12 +1,13 @@
 """The glyph files that ship with the map, and the text that they can draw."""
 
+import re
 import unicodedata
 from pathlib import Path
 
 GLYPH_DIRECTORY = Path(__file__).parent / "glyphs"
 
-# Latin-1 and Latin Extended-A/B; general punctuation. Every font has these ranges.
-CODE_POINT_RANGES = (range(0, 512), range(8192, 8448))
+# Every font has the ranges 0-255, 256-511 (Latin) and 8192-8447 (punctuation).
+CHARACTER_WITHOUT_GLYPH = re.compile("[^\u0000-\u01ff\u2000-\u20ff]")
 
 
 def list_glyph_files() -> list[Path]:
@@ -19,15 +20,10 @@ def fit_to_glyphs(text: str) -> str | None:
 
     MapLibre fails to load a tile whose label needs a missing glyph range.
     """
-    if text.isascii():
-        return text
-    characters = [
-        character if _has_glyph(character) else unicodedata.normalize("NFKD", character)[0]
-        for character in unicodedata.normalize("NFC", text)
-        if not unicodedata.combining(character)
-    ]
-    return "".join(characters) if all(map(_has_glyph, characters)) else None
+    fitted_text = CHARACTER_WITHOUT_GLYPH.sub(_remove_accents, unicodedata.normalize("NFC", text))
+    return None if CHARACTER_WITHOUT_GLYPH.search(fitted_text) else fitted_text
 
 
-def _has_glyph(character: str) -> bool:
-    return any(ord(character) in code_points for code_points in CODE_POINT_RANGES)
+def _remove_accents(match: re.Match[str]) -> str:
+    characters = unicodedata.normalize("NFKD", match.group())
+    return "".join(character for character in characters if not unicodedata.combining(character))

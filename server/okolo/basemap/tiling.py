@@ -7,7 +7,7 @@ import shapely
 from mapbox_vector_tile.Mapbox import vector_tile_pb2
 
 from okolo.basemap import tile_geometry
-from okolo.basemap.bounds import Bounds
+from okolo.basemap.bounding_box import BoundingBox
 from okolo.basemap.classification import Attributes
 from okolo.basemap.feature_table import (
     AREA_DIMENSION,
@@ -33,7 +33,7 @@ ENCODERS = (
 )
 
 
-def get_tile_ranges(bounds: Bounds, zoom: int) -> tuple[range, range]:
+def get_tile_ranges(bounds: BoundingBox, zoom: int) -> tuple[range, range]:
     """Return the columns and rows of the tiles that cover `bounds`."""
     corners = np.array([[bounds.west, bounds.north], [bounds.east, bounds.south]])
     (min_x, min_y), (max_x, max_y) = (project_coordinates(corners) * 2**zoom).astype(int).tolist()

@@ -3,7 +3,7 @@
 from typing import NamedTuple
 
 
-class Bounds(NamedTuple):
+class BoundingBox(NamedTuple):
     """A bounding box in degrees, in the order of shapely's (min_x, min_y, max_x, max_y)."""
 
     west: float
@@ -22,8 +22,8 @@ class Bounds(NamedTuple):
     def contains_point(self, lat: float, lon: float) -> bool:
         return self.south <= lat <= self.north and self.west <= lon <= self.east
 
-    def intersect_with(self, other: "Bounds") -> "Bounds | None":
+    def intersect_with(self, other: "BoundingBox") -> "BoundingBox | None":
         """Return the common area, or None if the boxes do not overlap."""
         west, east = max(self.west, other.west), min(self.east, other.east)
         south, north = max(self.south, other.south), min(self.north, other.north)
-        return Bounds(west, south, east, north) if west < east and south < north else None
+        return BoundingBox(west, south, east, north) if west < east and south < north else None
