@@ -5,11 +5,10 @@ import { getJson, getOptionalJson } from '../lib/apiClient';
 
 const STALE_TIME_MS = 60_000;
 
-/** `data` is null until an administrator has saved the town. */
 export function useTown() {
   return useQuery({
     queryKey: ['town'],
-    queryFn: () => getOptionalJson<ApiSchemas['TownSettings']>('/town'),
+    queryFn: () => getJson<ApiSchemas['TownSettings']>('/town'),
     staleTime: STALE_TIME_MS,
   });
 }

@@ -1,14 +1,4 @@
-export interface Coordinates {
-  lat: number;
-  lon: number;
-}
-
-export interface Bounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
+import { isInsideBounds, type Bounds, type Coordinates } from '@okolo/common/geo';
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 // Degrees with optional minutes, seconds and hemisphere, such as -50.9, 50,9° or 50°54'15"N.
@@ -58,10 +48,6 @@ export function formatCoordinates({ lat, lon }: Coordinates): string {
   return `${Number(lat.toFixed(6))}, ${Number(lon.toFixed(6))}`;
 }
 
-export function isWithinBounds({ lat, lon }: Coordinates, bounds: Bounds): boolean {
-  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
-}
-
 /** Returns the field error code for `text`, or undefined when it is a position in the town. */
 export function getCoordinatesErrorCode(
   text: string,
@@ -71,9 +57,9 @@ export function getCoordinatesErrorCode(
   if (!coordinates) {
     return 'invalid_coordinates';
   }
-  if (!townBounds || isWithinBounds(coordinates, townBounds)) {
+  if (!townBounds || isInsideBounds(coordinates, townBounds)) {
     return undefined;
   }
-  const isSwapped = isWithinBounds({ lat: coordinates.lon, lon: coordinates.lat }, townBounds);
+  const isSwapped = isInsideBounds({ lat: coordinates.lon, lon: coordinates.lat }, townBounds);
   return isSwapped ? 'swapped_coordinates' : 'outside_town';
 }

@@ -33,7 +33,7 @@ export function SaveErrorBanner({ error, onReload, onOverwrite }: SaveErrorBanne
           {t('conflict.message')}
         </Banner>
       );
-    case 'not_found':
+    case 'record_deleted':
       return (
         <Banner
           tone="danger"

@@ -15,10 +15,25 @@ interface SelectFieldProps {
   /** Adds a first option, whose form value is null. */
   emptyLabel?: string;
   rules?: UseControllerProps['rules'];
+  onChange?: (value: string | null) => void;
 }
 
-export function SelectField({ name, label, hint, options, emptyLabel, rules }: SelectFieldProps) {
+export function SelectField({
+  name,
+  label,
+  hint,
+  options,
+  emptyLabel,
+  rules,
+  onChange,
+}: SelectFieldProps) {
   const { field, fieldState } = useController({ name, rules });
+
+  function handleChange(value: string | null) {
+    field.onChange(value);
+    onChange?.(value);
+  }
+
   return (
     <Field label={label} hint={hint} errorCode={fieldState.error?.message}>
       {controlProps => (
@@ -26,7 +41,7 @@ export function SelectField({ name, label, hint, options, emptyLabel, rules }: S
           {...controlProps}
           {...field}
           value={field.value ?? ''}
-          onChange={event => field.onChange(event.target.value || null)}
+          onChange={event => handleChange(event.target.value || null)}
         >
           {emptyLabel && <option value="">{emptyLabel}</option>}
           {options.map(option => (

@@ -1,9 +1,9 @@
+import type { Coordinates } from '@okolo/common/geo';
 import type { LucideIcon } from 'lucide-react';
 import { Marker } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
 
-import type { Coordinates } from '../../utils/coordinates';
 import { useMap } from './mapContext';
 import styles from './MapPin.module.css';
 

@@ -1,3 +1,4 @@
+import type { Bounds } from '@okolo/common/geo';
 import clsx from 'clsx';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import {
@@ -13,7 +14,6 @@ import { useTranslation } from 'react-i18next';
 import { useColorScheme } from '../../hooks/useColorScheme';
 import { useConsoleLanguage } from '../../hooks/useFormat';
 import { useBaseMap, useTown } from '../../hooks/useTown';
-import type { Bounds } from '../../utils/coordinates';
 import { createMap } from './createMap';
 import { MapContext } from './mapContext';
 import styles from './MapView.module.css';

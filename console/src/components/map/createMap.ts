@@ -1,6 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import { PALETTES, type ColorScheme } from '@okolo/common/colors';
+import type { Bounds } from '@okolo/common/geo';
 import type { Language } from '@okolo/common/localized';
 import { createMapStyle } from '@okolo/common/mapStyle';
 import i18next from 'i18next';
@@ -13,11 +14,10 @@ import {
 import { Protocol } from 'pmtiles';
 
 import { API_URL, resolveAssetUrl } from '../../lib/apiClient';
-import type { Bounds } from '../../utils/coordinates';
 
 addProtocol('pmtiles', new Protocol().tile);
 
-const GLYPHS_URL = `${API_URL}/glyphs/{fontstack}/{range}.pbf`;
+const GLYPHS_URL = `${API_URL}/glyphs`;
 const MAX_ZOOM = 19;
 const MAX_INITIAL_ZOOM = 16;
 
@@ -34,7 +34,7 @@ function createStyle({ baseMap, colorScheme, language }: MapSettings): StyleSpec
     const paint = { 'background-color': PALETTES[colorScheme].border };
     return {
       version: 8,
-      glyphs: GLYPHS_URL,
+      glyphs: `${GLYPHS_URL}/{fontstack}/{range}.pbf`,
       sources: {},
       layers: [{ id: 'background', type: 'background', paint }],
     };

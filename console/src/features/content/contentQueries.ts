@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { getJson } from '../../lib/apiClient';
 import type { ContentStatus, ItemPage } from './contentType';
 
-const MAX_PAGE_SIZE = 100;
+const MAX_PAGE_SIZE = 500;
 
 export interface ContentFilter {
   search?: string;

@@ -1,3 +1,62 @@
 import { defineTranslations } from '../../i18n/defineTranslations';
 
-export const eventTranslations = defineTranslations({ en: {}, pl: {} });
+export const eventTranslations = defineTranslations({
+  en: {
+    title: 'Events',
+    create: 'Add event',
+    newItem: 'New event',
+    empty: 'Concerts, fairs and exhibitions will be listed here.',
+    deleteWarning: 'People who saved this event will see it as no longer available.',
+    fields: {
+      title: 'Title',
+      body: 'Description',
+      photo: 'Photo',
+      startAt: 'Starts',
+      endAt: 'Ends',
+      category: 'Category',
+      place: 'Place in the guide',
+      placeHint: 'The event will link to this place.',
+      venue: 'Venue',
+    },
+    categories: {
+      festival: 'Festival',
+      music: 'Music',
+      theatre: 'Theatre',
+      exhibition: 'Exhibition',
+      market: 'Market',
+      sport: 'Sport',
+      outdoors: 'Outdoors',
+      family: 'Family',
+      other: 'Other',
+    },
+  },
+  pl: {
+    title: 'Wydarzenia',
+    create: 'Dodaj wydarzenie',
+    newItem: 'Nowe wydarzenie',
+    empty: 'Tutaj pojawią się koncerty, jarmarki i wystawy.',
+    deleteWarning: 'Osoby, które zapisały to wydarzenie, zobaczą, że jest już niedostępne.',
+    fields: {
+      title: 'Tytuł',
+      body: 'Opis',
+      photo: 'Zdjęcie',
+      startAt: 'Początek',
+      endAt: 'Koniec',
+      category: 'Kategoria',
+      place: 'Miejsce w przewodniku',
+      placeHint: 'Wydarzenie będzie prowadzić do tego miejsca.',
+      venue: 'Lokalizacja',
+    },
+    categories: {
+      festival: 'Festiwal',
+      music: 'Muzyka',
+      theatre: 'Teatr',
+      exhibition: 'Wystawa',
+      market: 'Jarmark',
+      sport: 'Sport',
+      outdoors: 'W plenerze',
+      family: 'Dla rodzin',
+      other: 'Inne',
+    },
+  },
+});

@@ -1,0 +1,102 @@
+import type { Coordinates } from '@okolo/common/geo';
+import type { LucideIcon } from 'lucide-react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useTown } from '../../hooks/useTown';
+import {
+  formatCoordinates,
+  getCoordinatesErrorCode,
+  parseCoordinates,
+} from '../../utils/coordinates';
+import { useMap, useMapClick } from '../map/mapContext';
+import { MapPin } from '../map/MapPin';
+import { MapView } from '../map/MapView';
+import { TextField } from './TextField';
+
+interface LocationValues {
+  coordinates: string;
+}
+
+interface LocationFieldProps {
+  pinIcon: LucideIcon;
+  pinColor: string;
+  /** Draws more on the map, such as a radius around the pin. */
+  renderOverlay?: (position: Coordinates) => ReactNode;
+}
+
+/** Edits the form's `coordinates` text, which is typed, pasted or picked on the map. */
+export function LocationField({ pinIcon, pinColor, renderOverlay }: LocationFieldProps) {
+  const { t } = useTranslation();
+  const townBounds = useTown().data?.bounds;
+  const { setValue, trigger } = useFormContext<LocationValues>();
+  const text = useWatch<LocationValues, 'coordinates'>({ name: 'coordinates' });
+  const position = parseCoordinates(text);
+  const errorCode = getCoordinatesErrorCode(text, townBounds);
+  const [initialBounds] = useState(
+    position && {
+      west: position.lon,
+      east: position.lon,
+      south: position.lat,
+      north: position.lat,
+    },
+  );
+
+  function pickPosition(coordinates: Coordinates) {
+    setValue('coordinates', formatCoordinates(coordinates), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
+
+  return (
+    <>
+      <MapView initialBounds={initialBounds}>
+        <PositionPicker visiblePosition={errorCode ? null : position} onPick={pickPosition} />
+        {position && renderOverlay?.(position)}
+        {position && (
+          <MapPin
+            position={position}
+            label={t('map.pin')}
+            icon={pinIcon}
+            color={pinColor}
+            onMove={pickPosition}
+          />
+        )}
+      </MapView>
+      <TextField
+        name="coordinates"
+        label={t('map.coordinates')}
+        hint={t('map.coordinatesHint')}
+        rules={{
+          required: 'position_required',
+          validate: (value: string) => getCoordinatesErrorCode(value, townBounds),
+          onBlur: () => void (text && trigger('coordinates')),
+        }}
+      />
+    </>
+  );
+}
+
+interface PositionPickerProps {
+  /** The map pans to this position when it is out of view. */
+  visiblePosition: Coordinates | null;
+  onPick: (position: Coordinates) => void;
+}
+
+function PositionPicker({ visiblePosition, onPick }: PositionPickerProps) {
+  const map = useMap();
+  const lat = visiblePosition?.lat;
+  const lon = visiblePosition?.lon;
+
+  useMapClick(({ lngLat }) => onPick({ lat: lngLat.lat, lon: lngLat.wrap().lng }));
+
+  useEffect(() => {
+    if (lat !== undefined && lon !== undefined && !map.getBounds().contains([lon, lat])) {
+      map.easeTo({ center: [lon, lat] });
+    }
+  }, [map, lat, lon]);
+
+  return null;
+}

@@ -1,0 +1,59 @@
+.grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(134px, 1fr));
+  gap: 12px;
+}
+
+.photo {
+  overflow: hidden;
+  border: 1px solid var(--color-border);
+  border-radius: var(--radius-control);
+}
+
+.photo img {
+  display: block;
+  width: 100%;
+  aspect-ratio: 4 / 3;
+  object-fit: cover;
+}
+
+.controls {
+  display: flex;
+  color: var(--color-muted-text);
+}
+
+.controls button {
+  outline-offset: -2px;
+}
+
+.controls > :last-child {
+  margin-left: auto;
+}
+
+.grid > .tileZone {
+  min-height: 140px;
+}
+
+.singlePhoto {
+  position: relative;
+}
+
+.singlePhoto img {
+  display: block;
+  width: 100%;
+  height: 200px;
+  border-radius: var(--radius-control);
+  object-fit: cover;
+}
+
+.singlePhoto button,
+.singlePhoto button:hover {
+  position: absolute;
+  top: 8px;
+  right: 8px;
+  background: var(--color-card);
+}
+
+.singleZone {
+  height: 200px;
+}
