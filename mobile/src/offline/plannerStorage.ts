@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
+import { readStoredValue, writeStoredValue } from '../lib/storedValue';
 import type { KeyValueStorage } from '../services/keyValueStorage';
-import { parseJson } from '../utils/json';
 import { EMPTY_PLANNER, plannerSchema, type Planner } from '../utils/plannerItems';
 
 const STORAGE_KEY = 'planner';
@@ -19,15 +19,14 @@ export class UnreadablePlannerError extends Error {
 
 /** Rejects with `UnreadablePlannerError` if the data is corrupt or a newer app wrote it. */
 export async function loadPlanner(storage: KeyValueStorage): Promise<Planner> {
-  const text = await storage.getItem(STORAGE_KEY);
-  if (text === null) {
+  if ((await storage.getItem(STORAGE_KEY)) === null) {
     return EMPTY_PLANNER;
   }
-  const header = parseJson(text, versionSchema);
+  const header = await readStoredValue(storage, STORAGE_KEY, versionSchema);
   if (header && header.formatVersion > FORMAT_VERSION) {
     throw new UnreadablePlannerError('newerFormat');
   }
-  const planner = parseJson(text, plannerSchema);
+  const planner = await readStoredValue(storage, STORAGE_KEY, plannerSchema);
   if (!planner) {
     throw new UnreadablePlannerError('corrupt');
   }
@@ -44,8 +43,7 @@ export function updatePlanner(
 ): Promise<Planner> {
   return writeMutex.runExclusive(async () => {
     const planner = plannerSchema.parse(update(await loadPlanner(storage)));
-    const document = { formatVersion: FORMAT_VERSION, ...planner };
-    await storage.setItem(STORAGE_KEY, JSON.stringify(document));
+    await writeStoredValue(storage, STORAGE_KEY, { formatVersion: FORMAT_VERSION, ...planner });
     return planner;
   });
 }

@@ -1,0 +1,3 @@
+export function InlinePlayer(_props: { audioStopId: string }) {
+  return null;
+}

@@ -1,0 +1,29 @@
+import type { PropsWithChildren } from 'react';
+
+import { useFeedSync } from '../hooks/useFeedSync';
+import { useNotices } from '../hooks/useNotices';
+import { usePushNotices } from '../hooks/usePushNotices';
+import { useReminderSync } from '../hooks/useReminderSync';
+import { PlannerProvider } from './PlannerContext';
+
+/** Provides the planner, and keeps the feed, notices and reminders current on every screen. */
+export function ResidentsProvider({ children }: PropsWithChildren) {
+  return (
+    <PlannerProvider>
+      <SyncEffects />
+      {children}
+    </PlannerProvider>
+  );
+}
+
+function SyncEffects() {
+  const feed = useFeedSync();
+  const notices = useNotices();
+  useReminderSync();
+  usePushNotices(() => {
+    void notices.refresh();
+    // The notice's target is then readable even if the phone is offline when it is tapped.
+    void feed.refresh();
+  });
+  return null;
+}

@@ -1,0 +1,11 @@
+import type { MapOverlay } from '../services/mapView';
+
+const OVERLAY: MapOverlay = {
+  id: 'audio-stops',
+  data: { type: 'FeatureCollection', features: [] },
+  layers: [],
+};
+
+export function useAudioStopsOverlay(): MapOverlay {
+  return OVERLAY;
+}

@@ -1,0 +1,20 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '../context/ServicesContext';
+import type { PermissionStatus } from '../services/permissions';
+
+/** `status` is undefined while it loads, and is read again when the user returns to the app. */
+export function usePermission(serviceName: 'camera' | 'notifications') {
+  const gate = useServices()[serviceName];
+  const queryClient = useQueryClient();
+  const queryKey = ['permission', serviceName];
+  const { data: status } = useQuery({ queryKey, queryFn: () => gate.getPermission() });
+
+  async function requestPermission(): Promise<PermissionStatus> {
+    const answer = await gate.requestPermission();
+    queryClient.setQueryData(queryKey, answer);
+    return answer;
+  }
+
+  return { status, requestPermission };
+}

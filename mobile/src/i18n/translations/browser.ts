@@ -1,0 +1,44 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const browser = defineTranslations({
+  en: {
+    reload: 'Reload',
+    openExternally: 'Open in your browser',
+    openFailed: 'No browser could open this page.',
+    loading: 'Loading the page',
+    insecure: 'Not secure',
+    refused: 'Only http and https links open here.',
+    offline: { title: 'You are offline', message: 'This page needs an internet connection.' },
+    error: { title: 'The page didn’t load', message: '{{host}} isn’t responding.' },
+  },
+  pl: {
+    reload: 'Odśwież',
+    openExternally: 'Otwórz w przeglądarce',
+    openFailed: 'Żadna przeglądarka nie otworzyła tej strony.',
+    loading: 'Wczytywanie strony',
+    insecure: 'Niezabezpieczona',
+    refused: 'Tutaj otwierają się tylko linki http i https.',
+    offline: { title: 'Jesteś offline', message: 'Ta strona wymaga połączenia z internetem.' },
+    error: { title: 'Strona się nie wczytała', message: '{{host}} nie odpowiada.' },
+  },
+  de: {
+    reload: 'Neu laden',
+    openExternally: 'Im Browser öffnen',
+    openFailed: 'Kein Browser konnte die Seite öffnen.',
+    loading: 'Seite wird geladen',
+    insecure: 'Nicht sicher',
+    refused: 'Hier öffnen sich nur http- und https-Links.',
+    offline: { title: 'Sie sind offline', message: 'Diese Seite braucht eine Internetverbindung.' },
+    error: { title: 'Die Seite wurde nicht geladen', message: '{{host}} antwortet nicht.' },
+  },
+  cs: {
+    reload: 'Načíst znovu',
+    openExternally: 'Otevřít v prohlížeči',
+    openFailed: 'Stránku se nepodařilo otevřít v žádném prohlížeči.',
+    loading: 'Stránka se načítá',
+    insecure: 'Nezabezpečeno',
+    refused: 'Zde se otevírají jen odkazy http a https.',
+    offline: { title: 'Jste offline', message: 'Tato stránka vyžaduje připojení k internetu.' },
+    error: { title: 'Stránka se nenačetla', message: '{{host}} neodpovídá.' },
+  },
+});

@@ -1,0 +1,24 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const crash = defineTranslations({
+  en: {
+    title: 'Something went wrong',
+    message: 'Okolo had to stop. Your planner and the downloaded guide are safe.',
+    restart: 'Restart',
+  },
+  pl: {
+    title: 'Coś poszło nie tak',
+    message: 'Okolo musiało się zatrzymać. Planer i pobrany przewodnik są bezpieczne.',
+    restart: 'Uruchom ponownie',
+  },
+  de: {
+    title: 'Etwas ist schiefgelaufen',
+    message: 'Okolo musste anhalten. Ihr Planer und der Reiseführer bleiben erhalten.',
+    restart: 'Neu starten',
+  },
+  cs: {
+    title: 'Něco se pokazilo',
+    message: 'Okolo se muselo zastavit. Plánovač i stažený průvodce zůstaly zachovány.',
+    restart: 'Spustit znovu',
+  },
+});

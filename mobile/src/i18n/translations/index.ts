@@ -1,0 +1,13 @@
+export { audio } from './audio';
+export { common } from './common';
+export { download } from './download';
+export { events } from './events';
+export { home } from './home';
+export { map } from './map';
+export { notices } from './notices';
+export { places } from './places';
+export { planner } from './planner';
+export { scanner } from './scanner';
+export { settings } from './settings';
+export { trails } from './trails';
+export { weather } from './weather';

@@ -1,0 +1,3 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const trails = defineTranslations({ en: {}, pl: {}, de: {}, cs: {} });

@@ -1,0 +1,72 @@
+import { type Coordinates, toRadians } from '@okolo/common/geo';
+
+import type { DatabaseService, SqlValue } from '../services/database';
+import type { AssetOwner } from './statements';
+import type { ContentRecord, ContentTable, Installation, PackageAsset, Place } from './types';
+
+/** `json()` makes SQLite validate each value, so that a corrupt one is detected as corruption. */
+async function readValues<Value>(
+  database: DatabaseService,
+  fromClause: string,
+  parameters?: SqlValue[],
+): Promise<Value[]> {
+  const rows = await database.queryRows<{ data: string }>(
+    `SELECT json(data) AS data FROM ${fromClause}`,
+    parameters,
+  );
+  return rows.map(row => JSON.parse(row.data) as Value);
+}
+
+export async function readInstallation(database: DatabaseService): Promise<Installation | null> {
+  const [installation] = await readValues<Installation>(database, 'installation');
+  return installation ?? null;
+}
+
+export function readRecords<Table extends ContentTable>(
+  database: DatabaseService,
+  table: Table,
+): Promise<ContentRecord<Table>[]> {
+  return readValues(database, `${table} ORDER BY rowid`);
+}
+
+export async function readRecord<Table extends ContentTable>(
+  database: DatabaseService,
+  table: Table,
+  id: string,
+): Promise<ContentRecord<Table> | null> {
+  const [record] = await readValues<ContentRecord<Table>>(database, `${table} WHERE id = ?`, [id]);
+  return record ?? null;
+}
+
+/** Ranks by planar distance, which has the same order as haversine across one town. */
+export function readNearestPlaces(
+  database: DatabaseService,
+  origin: Coordinates,
+  limit: number,
+): Promise<Place[]> {
+  const lonScale = Math.cos(toRadians(origin.lat));
+  return readValues(
+    database,
+    `(SELECT id, (lat - ?) * (lat - ?) + (lon - ?) * (lon - ?) * ? AS distance
+      FROM placePositions ORDER BY distance LIMIT ?)
+     CROSS JOIN places USING (id) ORDER BY distance`,
+    [origin.lat, origin.lat, origin.lon, origin.lon, lonScale ** 2, limit],
+  );
+}
+
+export function readAssets(database: DatabaseService, owner: AssetOwner): Promise<PackageAsset[]> {
+  return readValues(database, 'assets WHERE owner = ? ORDER BY rowid', [owner]);
+}
+
+export async function readReferencedPaths(database: DatabaseService): Promise<Set<string>> {
+  const rows = await database.queryRows<{ path: string }>(
+    "SELECT json_extract(data, '$.path') AS path FROM assets",
+  );
+  return new Set(rows.map(row => row.path));
+}
+
+/** Returns the ETag of the stored feed, or null if the news and events came from a package. */
+export async function readFeedEtag(database: DatabaseService): Promise<string | null> {
+  const [state] = await database.queryRows<{ etag: string | null }>('SELECT etag FROM feedState');
+  return state?.etag ?? null;
+}

@@ -1,0 +1,6 @@
+declare module 'react-zlib-js' {
+  import type { Buffer } from 'buffer';
+
+  const zlib: { gunzipSync(compressedData: Buffer): Buffer };
+  export default zlib;
+}

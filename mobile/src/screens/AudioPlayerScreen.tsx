@@ -1,0 +1,3 @@
+export function AudioPlayerScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewsAndEventsScreen() {
+  return null;
+}
