@@ -14,7 +14,7 @@ const DEV_IMPORTS = {
 const NATIVE_IMPORTS = {
   regex:
     '^(expo|@dr\\.pogodin/|@maplibre/maplibre-react-native|@notifee/|@react-native-|' +
-    'react-native-(background-fetch|device-info|localize|nitro|vision-camera|webview)|' +
+    'react-native-(background-fetch|device-info|localize|nitro|permissions|vision-camera|webview)|' +
     '(\\.\\.?/)+(src/)?native/)',
   message: 'Native-only libraries belong in mobile/src/native/, behind a service interface.',
 };
@@ -58,6 +58,9 @@ export default defineConfig(
     languageOptions: { sourceType: 'commonjs', globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['mobile/index.js'], languageOptions: { globals: { process: 'readonly' } } },
+  // A jest.mock factory runs before the imports, so it has to call require.
+  { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['dev/preview/public/*.js'], languageOptions: { globals: globals.serviceworker } },
   restrictImports(['common/**', 'console/**', 'mobile/**']),
   restrictImports(['mobile/App.tsx', 'mobile/src/!(native)/**'], NATIVE_IMPORTS),

@@ -1,0 +1,26 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { NativeWebView } from '../../src/native/NativeWebView';
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+it('keeps the library from handing any URL to another app', () => {
+  render(<NativeWebView url="https://example.org" />);
+
+  expect(screen.root).toHaveProp('originWhitelist', ['*']);
+});
+
+it('refuses a navigation that shouldLoadUrl refuses', () => {
+  render(<NativeWebView url="https://example.org" shouldLoadUrl={url => url !== 'tel:1'} />);
+
+  expect(screen.root.props.onShouldStartLoadWithRequest({ url: 'tel:1' })).toBe(false);
+});
+
+it.each(['error', 'renderProcessGone', 'contentProcessDidTerminate'])('reports %s', eventName => {
+  const onError = jest.fn();
+  render(<NativeWebView url="https://example.org" onError={onError} />);
+
+  fireEvent(screen.root, eventName);
+
+  expect(onError).toHaveBeenCalledTimes(1);
+});
