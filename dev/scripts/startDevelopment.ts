@@ -43,7 +43,7 @@ function listCommands(env: Record<string, string>): ConcurrentlyCommandInput[] {
       cwd: SERVER_DIRECTORY,
       env,
     })),
-    { name: 'metro', command: 'react-native start --no-interactive', cwd: 'mobile' },
+    { name: 'metro', command: 'react-native start --no-interactive', cwd: 'mobile', env },
     { name: 'preview', command: `${vite} --port ${PORTS.preview} dev/preview`, env },
     { name: 'console', command: `${vite} --port ${PORTS.console} console`, env },
   ];
