@@ -1,7 +1,9 @@
-from marshmallow import fields
+"""Response schemas of trails and their network."""
 
-from okolo.schemas import ContentRecordSchema, LocalizedSchema, OutputSchema
-from okolo.trails.models import Difficulty
+from marshmallow import fields, validate
+
+from okolo.schemas import ContentRecordSchema, EditableRecordSchema, LocalizedSchema, OutputSchema
+from okolo.trails.models import Difficulty, Trail
 
 # OpenAPI of [lat, lon][]. A Raw field also skips marshmallow's per-number work on long lines.
 GEOMETRY_OPENAPI = {
@@ -42,3 +44,70 @@ class TrailSchema(ContentRecordSchema):
     segment_ids = fields.List(fields.UUID())
     start_node_id = fields.UUID(allow_none=True)
     place_ids = fields.List(fields.UUID())
+
+
+class EditableTrailSchema(TrailSchema):
+    """An override is null while the figure is computed from the course."""
+
+    duration_override_min = fields.Method(
+        "get_duration_override_min", allow_none=True, metadata={"type": ["integer", "null"]}
+    )
+    elevation_gain_override_m = fields.Method(
+        "get_elevation_gain_override_m", allow_none=True, metadata={"type": ["integer", "null"]}
+    )
+
+    def get_duration_override_min(self, trail: Trail) -> int | None:
+        return trail.duration_min if trail.is_duration_overridden else None
+
+    def get_elevation_gain_override_m(self, trail: Trail) -> int | None:
+        return trail.elevation_gain_m if trail.is_elevation_gain_overridden else None
+
+
+class EditableTrailNodeSchema(TrailNodeSchema, EditableRecordSchema):
+    pass
+
+
+class EditableTrailSegmentSchema(TrailSegmentSchema, EditableRecordSchema):
+    pass
+
+
+class TrailCourseSchema(OutputSchema):
+    id = fields.UUID()
+    name = fields.Nested(LocalizedSchema)
+    colour = fields.String()
+    segment_ids = fields.List(fields.UUID())
+
+
+class TrailNetworkSchema(OutputSchema):
+    nodes = fields.List(fields.Nested(EditableTrailNodeSchema))
+    segments = fields.List(fields.Nested(EditableTrailSegmentSchema))
+    trails = fields.List(fields.Nested(TrailCourseSchema))
+
+
+class TrailMeasurementSchema(OutputSchema):
+    length_km = fields.Float()
+    duration_min = fields.Integer()
+    elevation_gain_m = fields.Integer()
+    has_elevations = fields.Boolean()
+
+
+class GpxTrackSummarySchema(OutputSchema):
+    name = fields.String()
+    kind = fields.String(validate=validate.OneOf(["track", "route"]))
+    length_m = fields.Integer()
+    error_code = fields.String(allow_none=True)
+
+
+class TrackPreviewSchema(OutputSchema):
+    geometry = fields.Raw(metadata=GEOMETRY_OPENAPI)
+    measurement = fields.Nested(TrailMeasurementSchema)
+    shared_length_m = fields.Integer()
+    new_geometries = fields.List(fields.Raw(metadata=GEOMETRY_OPENAPI))
+    new_junctions = fields.Raw(metadata=GEOMETRY_OPENAPI)
+    is_partly_outside_town = fields.Boolean()
+
+
+class GpxPreviewSchema(OutputSchema):
+    tracks = fields.List(fields.Nested(GpxTrackSummarySchema))
+    track_index = fields.Integer()
+    preview = fields.Nested(TrackPreviewSchema)

@@ -1,0 +1,53 @@
+"""Turns a raw GPS recording into a clean polyline."""
+
+import numpy as np
+
+from okolo.trails.elevation import smooth_elevations
+from okolo.trails.geometry import compute_distance_m, compute_offsets_m
+from okolo.trails.gpx import GpxPoint, GpxTrack
+from okolo.trails.polyline import Polyline, simplify_polyline
+
+# A receiver at rest logs a cloud of points: a long path that stays within a small radius.
+REST_RADIUS_M = 20
+MIN_REST_PATH_LENGTH_M = 60
+
+
+def build_track_polyline(track: GpxTrack) -> Polyline:
+    """Return the track's simplified course, without rests and with smoothed elevations."""
+    points = [track.points[index] for index in _find_moving_indexes(track)]
+    geometry = [point.position for point in points]
+    return simplify_polyline(Polyline(geometry, _estimate_elevations(points)))
+
+
+def _find_moving_indexes(track: GpxTrack) -> list[int]:
+    geometry = track.geometry
+    offsets_m = compute_offsets_m(geometry)
+    indexes = [0]
+    last_nearby_index = 0
+    while (index := indexes[-1]) < len(geometry) - 1:
+        last_nearby_index = max(last_nearby_index, index)
+        while (
+            last_nearby_index + 1 < len(geometry)
+            and compute_distance_m(geometry[index], geometry[last_nearby_index + 1])
+            <= REST_RADIUS_M
+        ):
+            last_nearby_index += 1
+        is_resting = offsets_m[last_nearby_index] - offsets_m[index] >= MIN_REST_PATH_LENGTH_M
+        indexes.append(last_nearby_index if is_resting else index + 1)
+    return indexes
+
+
+def _estimate_elevations(points: list[GpxPoint]) -> list[float] | None:
+    geometry = [point.position for point in points]
+    offsets_m = compute_offsets_m(geometry)
+    known_elevations_m = {
+        index: point.elevation_m
+        for index, point in enumerate(points)
+        if point.elevation_m is not None
+    }
+    # Planners without a terrain model write 0 for every point.
+    if len(known_elevations_m) < len(points) / 2 or not any(known_elevations_m.values()):
+        return None
+    known_offsets_m = [offsets_m[index] for index in known_elevations_m]
+    elevations_m = np.interp(offsets_m, known_offsets_m, list(known_elevations_m.values()))
+    return smooth_elevations(geometry, elevations_m.tolist())

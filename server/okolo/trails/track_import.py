@@ -1,0 +1,121 @@
+"""Imports a track as a draft trail that is joined to the stored network."""
+
+from dataclasses import dataclass
+
+import shapely
+
+from okolo.content.queries import get_town
+from okolo.extensions import db
+from okolo.inputs import MAX_NAME_LENGTH
+from okolo.localized import create_localized
+from okolo.trails.chain import Step, build_chain_polyline
+from okolo.trails.course import set_course
+from okolo.trails.elevation import compute_elevation_gain_m
+from okolo.trails.geometry import Position
+from okolo.trails.gpx import MAX_TRACK_LENGTH_M, MIN_TRACK_LENGTH_M, GpxError, GpxTrack
+from okolo.trails.joining.plan import JoinPlan, plan_join
+from okolo.trails.junction_names import JunctionNamer
+from okolo.trails.measurement import Measurement, measure_chain
+from okolo.trails.models import Trail
+from okolo.trails.network import (
+    create_node,
+    load_segments,
+    lock_network,
+    replace_segments,
+    store_segment,
+)
+from okolo.trails.polyline import Polyline
+
+DEFAULT_COLOUR = "#d32f2f"
+
+
+@dataclass(frozen=True)
+class TrackPreview:
+    geometry: list[Position]
+    measurement: Measurement
+    shared_length_m: int
+    new_geometries: list[list[Position]]
+    new_junctions: list[Position]
+    is_partly_outside_town: bool
+
+
+def find_track_error(track: GpxTrack) -> GpxError | None:
+    """Return the reason why `track` cannot become a trail of this town, if there is one."""
+    if not _get_town_area().intersects(shapely.LineString(track.geometry)):
+        lat, lon = track.geometry[0]
+        message = f"The track starts at {lat}, {lon} and lies outside the town's bounds."
+        return GpxError("gpx_outside_town", message, lat=round(lat, 4), lon=round(lon, 4))
+    if track.length_m > MAX_TRACK_LENGTH_M:
+        message = f"The track is {track.length_m:.0f} m long; the limit is {MAX_TRACK_LENGTH_M} m."
+        return GpxError("gpx_track_too_long", message, maxLengthKm=MAX_TRACK_LENGTH_M // 1000)
+    return None
+
+
+def preview_track(track: Polyline) -> TrackPreview:
+    """Describe what `import_track` would store."""
+    plan = plan_join(track, load_segments())
+    _require_steps(plan.steps)
+    new_segment_ids = {segment.id for segment in plan.new_segments}
+    shared_steps = [step for step in plan.steps if step.segment.id not in new_segment_ids]
+    return TrackPreview(
+        geometry=build_chain_polyline(plan.steps).geometry,
+        measurement=measure_chain(plan.steps, _get_gain_override_m(track, plan.steps)),
+        shared_length_m=round(sum(step.polyline.length_m for step in shared_steps)),
+        new_geometries=[segment.polyline.geometry for segment in plan.new_segments],
+        new_junctions=list(plan.new_nodes.values()),
+        is_partly_outside_town=not _get_town_area().covers(shapely.LineString(track.geometry)),
+    )
+
+
+def import_track(track: Polyline, name: str) -> Trail:
+    """Add a draft trail along `track` to the session."""
+    steps = join_track(track)
+    _require_steps(steps)
+    gain_override_m = _get_gain_override_m(track, steps)
+    trail = Trail(
+        name=create_localized(pl=name[:MAX_NAME_LENGTH]),
+        colour=DEFAULT_COLOUR,
+        elevation_gain_m=gain_override_m or 0,
+        is_elevation_gain_overridden=gain_override_m is not None,
+    )
+    set_course(trail, [step.segment.id for step in steps], steps[0].start_node_id)
+    db.session.add(trail)
+    return trail
+
+
+def join_track(track: Polyline) -> list[Step]:
+    """Extend the stored network so that it covers `track`, and return the course along it."""
+    lock_network()
+    plan = plan_join(track, load_segments())
+    _apply_plan(plan)
+    return plan.steps
+
+
+def _apply_plan(plan: JoinPlan) -> None:
+    namer = JunctionNamer()
+    for node_id, position in plan.new_nodes.items():
+        create_node(namer.create_name(position), position, node_id)
+    for segment in plan.new_segments:
+        store_segment(segment)
+    replace_segments(plan.parts_by_segment_id)
+
+
+def _require_steps(steps: list[Step]) -> None:
+    if not steps:
+        message = "The whole track lies within snapping distance of one junction."
+        raise GpxError("gpx_track_too_short", message, minLengthM=MIN_TRACK_LENGTH_M)
+
+
+def _get_gain_override_m(track: Polyline, steps: list[Step]) -> int | None:
+    """Return the track's own gain if it follows segments that have no elevations."""
+    if track.elevations_m is None or measure_chain(steps).has_elevations:
+        return None
+    return round(compute_elevation_gain_m(track.elevations_m))
+
+
+def _get_town_area() -> shapely.Polygon:
+    """Return the town's bounds with latitude as x; the whole world until they are known."""
+    bounds = get_town().bounds
+    if bounds is None:
+        return shapely.box(-90, -180, 90, 180)
+    return shapely.box(bounds["south"], bounds["west"], bounds["north"], bounds["east"])
