@@ -14,6 +14,7 @@ class JobKind(enum.StrEnum):
     PUBLISH = "publish"
     BASE_MAP = "base_map"
     OSM_PROPOSALS = "osm_proposals"
+    OSM_IMPORT = "osm_import"
     PUSH_DELIVERY = "push_delivery"
 
 
