@@ -1,8 +1,10 @@
+import type { Language } from '@okolo/common/localized';
 import { Mutex } from 'async-mutex';
 
-import type { LocalNotification, NotificationService } from '../services/notifications';
+import type { NotificationService } from '../services/notifications';
 import type { PlannerItem } from '../utils/plannerItems';
 import { listReminderTriggers, REMINDER_ID_PREFIX } from '../utils/reminders';
+import { createReminderNotification } from './notificationContent';
 
 /** Android's limit; iOS allows 64. Later reminders are scheduled by a later sync. */
 const MAX_PENDING_COUNT = 50;
@@ -13,7 +15,8 @@ const syncMutex = new Mutex();
 export function syncReminders(
   notifications: NotificationService,
   items: PlannerItem[],
-  createContent: (item: PlannerItem) => Omit<LocalNotification, 'id'>,
+  language: Language,
+  timeZone: string,
 ): Promise<void> {
   return syncMutex.runExclusive(async () => {
     const nowMs = Date.now();
@@ -32,9 +35,10 @@ export function syncReminders(
       }
     }
     // Scheduling an existing id again updates its text after a change of title or language.
-    for (const { id, timestampMs, item } of expectedTriggers) {
-      if (timestampMs > Date.now()) {
-        await notifications.scheduleNotification({ id, ...createContent(item) }, timestampMs);
+    for (const trigger of expectedTriggers) {
+      if (trigger.timestampMs > Date.now()) {
+        const notification = createReminderNotification(trigger, language, timeZone);
+        await notifications.scheduleNotification(notification, trigger.timestampMs);
       }
     }
   });

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createUuid } from './uuid';
+
 export const REMINDERS = ['none', '1h', '1d'] as const;
 export const MAX_TRIP_NAME_LENGTH = 60;
 
@@ -43,6 +45,20 @@ export type Planner = z.infer<typeof plannerSchema>;
 
 export const EMPTY_PLANNER: Planner = { items: [], trips: [] };
 
+export function createItem(
+  fields: Pick<PlannerItem, 'kind' | 'refId' | 'title' | 'date'> & Partial<PlannerItem>,
+): PlannerItem {
+  return {
+    id: createUuid(),
+    startAt: null,
+    endAt: null,
+    isAvailable: true,
+    reminder: 'none',
+    createdAt: new Date().toISOString(),
+    ...fields,
+  };
+}
+
 /** Adds `item` and its `trip`, replacing an item with the same `refId`. */
 export function upsertItem(planner: Planner, item: PlannerItem, trip?: PlannedTrip): Planner {
   const otherItems = planner.items.filter(({ refId }) => refId !== item.refId);
@@ -61,4 +77,10 @@ export function removeItem(planner: Planner, refId: string): Planner {
     items: planner.items.filter(item => item.refId !== refId),
     trips: planner.trips.filter(trip => trip.id !== refId),
   };
+}
+
+/** Replaces the stored trip with the same `id`, and renames its item. */
+export function replaceTrip(planner: Planner, trip: PlannedTrip): Planner {
+  const trips = planner.trips.map(storedTrip => (storedTrip.id === trip.id ? trip : storedTrip));
+  return patchItem({ ...planner, trips }, trip.id, { title: trip.name });
 }

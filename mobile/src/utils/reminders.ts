@@ -10,6 +10,7 @@ export interface ReminderTrigger {
   /** Includes `timestampMs`, so a changed start time gives a different id. */
   id: string;
   timestampMs: number;
+  startAt: string;
   item: PlannerItem;
 }
 
@@ -26,7 +27,8 @@ export function listReminderTriggers(items: PlannerItem[]): ReminderTrigger[] {
         return [];
       }
       const timestampMs = Date.parse(item.startAt) - LEAD_TIMES_MS[item.reminder];
-      return { id: `${REMINDER_ID_PREFIX}${item.id}:${timestampMs}`, timestampMs, item };
+      const id = `${REMINDER_ID_PREFIX}${item.id}:${timestampMs}`;
+      return { id, timestampMs, startAt: item.startAt, item };
     })
     .sort((first, second) => first.timestampMs - second.timestampMs);
 }

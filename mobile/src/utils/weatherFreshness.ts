@@ -1,11 +1,11 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-const MIN_REFRESH_INTERVAL_MS = 30 * millisecondsInMinute;
+export const WEATHER_REFRESH_INTERVAL_MS = 30 * millisecondsInMinute;
 const STALE_AFTER_MS = 6 * millisecondsInHour;
 
 /** A `receivedAtMs` in the future means that the device's clock was set back. */
 export function isWeatherRefreshDue(receivedAtMs: number, nowMs: number): boolean {
-  return nowMs < receivedAtMs || nowMs - receivedAtMs >= MIN_REFRESH_INTERVAL_MS;
+  return nowMs < receivedAtMs || nowMs - receivedAtMs >= WEATHER_REFRESH_INTERVAL_MS;
 }
 
 /** `fetchedAt` is when the server read its source, which can be long before the app's request. */

@@ -9,7 +9,10 @@ export const browser = defineTranslations({
     insecure: 'Not secure',
     refused: 'Only http and https links open here.',
     offline: { title: 'You are offline', message: 'This page needs an internet connection.' },
-    error: { title: 'The page didn’t load', message: '{{host}} isn’t responding.' },
+    error: {
+      title: 'The page didn’t load',
+      message: 'The website isn’t responding. Try again in a moment.',
+    },
   },
   pl: {
     reload: 'Odśwież',
@@ -19,7 +22,10 @@ export const browser = defineTranslations({
     insecure: 'Niezabezpieczona',
     refused: 'Tutaj otwierają się tylko linki http i https.',
     offline: { title: 'Jesteś offline', message: 'Ta strona wymaga połączenia z internetem.' },
-    error: { title: 'Strona się nie wczytała', message: '{{host}} nie odpowiada.' },
+    error: {
+      title: 'Strona się nie wczytała',
+      message: 'Witryna nie odpowiada. Spróbuj za chwilę.',
+    },
   },
   de: {
     reload: 'Neu laden',
@@ -29,7 +35,10 @@ export const browser = defineTranslations({
     insecure: 'Nicht sicher',
     refused: 'Hier öffnen sich nur http- und https-Links.',
     offline: { title: 'Sie sind offline', message: 'Diese Seite braucht eine Internetverbindung.' },
-    error: { title: 'Die Seite wurde nicht geladen', message: '{{host}} antwortet nicht.' },
+    error: {
+      title: 'Die Seite wurde nicht geladen',
+      message: 'Die Website antwortet nicht. Versuchen Sie es gleich noch einmal.',
+    },
   },
   cs: {
     reload: 'Načíst znovu',
@@ -39,6 +48,6 @@ export const browser = defineTranslations({
     insecure: 'Nezabezpečeno',
     refused: 'Zde se otevírají jen odkazy http a https.',
     offline: { title: 'Jste offline', message: 'Tato stránka vyžaduje připojení k internetu.' },
-    error: { title: 'Stránka se nenačetla', message: '{{host}} neodpovídá.' },
+    error: { title: 'Stránka se nenačetla', message: 'Web neodpovídá. Zkuste to za chvíli.' },
   },
 });

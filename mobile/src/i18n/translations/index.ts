@@ -1,5 +1,7 @@
 export { audio } from './audio';
+export { browser } from './browser';
 export { common } from './common';
+export { crash } from './crash';
 export { download } from './download';
 export { events } from './events';
 export { home } from './home';

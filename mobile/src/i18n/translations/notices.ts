@@ -3,6 +3,7 @@ import { defineTranslations } from '../defineTranslations';
 export const notices = defineTranslations({
   en: {
     title: 'Town notices',
+    justNow: 'just now',
     bannerCaption: 'Town notice · {{age}}',
     empty: {
       title: 'No notices',
@@ -19,11 +20,13 @@ export const notices = defineTranslations({
     settings: {
       title: 'Notifications',
       description: 'Notices from the town',
+      allow: 'Allow notifications',
       denied: 'Notifications for Okolo are turned off in the phone’s settings.',
     },
   },
   pl: {
     title: 'Komunikaty miasta',
+    justNow: 'przed chwilą',
     bannerCaption: 'Komunikat · {{age}}',
     empty: {
       title: 'Brak komunikatów',
@@ -43,11 +46,13 @@ export const notices = defineTranslations({
     settings: {
       title: 'Powiadomienia',
       description: 'Komunikaty od miasta',
+      allow: 'Zezwól na powiadomienia',
       denied: 'Powiadomienia Okolo są wyłączone w ustawieniach telefonu.',
     },
   },
   de: {
     title: 'Mitteilungen der Stadt',
+    justNow: 'gerade eben',
     bannerCaption: 'Mitteilung · {{age}}',
     empty: {
       title: 'Keine Mitteilungen',
@@ -67,11 +72,13 @@ export const notices = defineTranslations({
     settings: {
       title: 'Mitteilungen',
       description: 'Hinweise der Stadt',
+      allow: 'Mitteilungen erlauben',
       denied: 'Mitteilungen für Okolo sind in den Einstellungen des Telefons ausgeschaltet.',
     },
   },
   cs: {
     title: 'Oznámení města',
+    justNow: 'právě teď',
     bannerCaption: 'Oznámení · {{age}}',
     empty: {
       title: 'Žádná oznámení',
@@ -91,6 +98,7 @@ export const notices = defineTranslations({
     settings: {
       title: 'Oznámení',
       description: 'Zprávy od města',
+      allow: 'Povolit oznámení',
       denied: 'Oznámení aplikace Okolo jsou vypnutá v nastavení telefonu.',
     },
   },

@@ -17,7 +17,7 @@ export const planner = defineTranslations({
     removed: 'Removed from your planner',
     saveFailed: 'Couldn’t save the change. Your planner is as it was.',
     unavailable: 'No longer available',
-    kinds: { news: 'Saved news', trip: 'Planned trip' },
+    kinds: { news: 'Saved news' },
     error: {
       title: 'Your planner can’t be opened',
       storage: 'The phone’s storage didn’t respond. Nothing has been changed.',
@@ -54,7 +54,7 @@ export const planner = defineTranslations({
     removed: 'Usunięto z planera',
     saveFailed: 'Nie udało się zapisać zmiany. Planer pozostał bez zmian.',
     unavailable: 'Już niedostępne',
-    kinds: { news: 'Zapisana aktualność', trip: 'Zaplanowana wycieczka' },
+    kinds: { news: 'Zapisana aktualność' },
     error: {
       title: 'Nie można otworzyć planera',
       storage: 'Pamięć telefonu nie odpowiada. Nic nie zostało zmienione.',
@@ -91,7 +91,7 @@ export const planner = defineTranslations({
     removed: 'Aus dem Planer entfernt',
     saveFailed: 'Die Änderung wurde nicht gespeichert. Ihr Planer ist unverändert.',
     unavailable: 'Nicht mehr verfügbar',
-    kinds: { news: 'Gemerkte Meldung', trip: 'Geplante Tour' },
+    kinds: { news: 'Gemerkte Meldung' },
     error: {
       title: 'Ihr Planer lässt sich nicht öffnen',
       storage: 'Der Speicher des Telefons antwortet nicht. Es wurde nichts geändert.',
@@ -129,7 +129,7 @@ export const planner = defineTranslations({
     removed: 'Odebráno z plánovače',
     saveFailed: 'Změnu se nepodařilo uložit. Plánovač zůstal beze změny.',
     unavailable: 'Již není k dispozici',
-    kinds: { news: 'Uložená zpráva', trip: 'Naplánovaný výlet' },
+    kinds: { news: 'Uložená zpráva' },
     error: {
       title: 'Plánovač nelze otevřít',
       storage: 'Úložiště telefonu neodpovídá. Nic se nezměnilo.',

@@ -1,0 +1,46 @@
+import { CloudAlert, WifiOff } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useNetworkState } from '../../context/NetworkContext';
+import { SPACING } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+
+interface RefreshWarningProps {
+  isRefreshFailed: boolean;
+  onRetry(): void;
+}
+
+/** Says that the list below is a stored copy, while offline or after a failed refresh. */
+export function RefreshWarning({ isRefreshFailed, onRetry }: RefreshWarningProps) {
+  const { t } = useTranslation();
+  const { isOnline } = useNetworkState();
+  if (isOnline && !isRefreshFailed) {
+    return null;
+  }
+  return (
+    <View style={styles.row} aria-live="polite">
+      <Icon icon={isOnline ? CloudAlert : WifiOff} color="warningText" size={18} />
+      <AppText variant="caption" color="warningText" style={styles.message}>
+        {t(isOnline ? 'events.refreshFailed' : 'events.offline')}
+      </AppText>
+      {isOnline && (
+        <Button variant="text" label={t('common.retry')} onPress={onRetry} style={styles.retry} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  message: { flex: 1 },
+  retry: { maxWidth: '40%' },
+});

@@ -1,0 +1,13 @@
+import { CalendarCheck, CalendarPlus } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../common/Button';
+
+export function PlannerButton({ isSaved, onPress }: { isSaved: boolean; onPress(): void }) {
+  const { t } = useTranslation();
+  return isSaved ? (
+    <Button variant="outlined" icon={CalendarCheck} label={t('planner.remove')} onPress={onPress} />
+  ) : (
+    <Button icon={CalendarPlus} label={t('planner.add')} onPress={onPress} />
+  );
+}
