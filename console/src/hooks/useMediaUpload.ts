@@ -1,10 +1,10 @@
 import type { ApiSchemas } from '@okolo/common/api';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { postForm } from '../lib/apiClient';
 
-export const UPLOAD_MUTATION_KEY = ['upload'];
+const UPLOAD_MUTATION_KEY = ['upload'];
 
 export interface Upload {
   id: number;
@@ -15,14 +15,18 @@ export interface Upload {
 
 let nextUploadId = 0;
 
+export function useIsUploading(): boolean {
+  return useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
+}
+
 /** Uploads files one at a time, so that they keep their order. Failed ones stay in `uploads`. */
-export function useMediaUpload(kind: 'photo' | 'audio') {
+export function useMediaUpload(kind: ApiSchemas['Media']['kind']) {
   const [uploads, setUploads] = useState<Upload[]>([]);
   const { mutateAsync } = useMutation({
     mutationKey: UPLOAD_MUTATION_KEY,
     scope: { id: 'upload' },
     mutationFn: ({ id, file }: { id: number; file: File }) =>
-      postForm<ApiSchemas['Media']>('/media', { file, kind }, fraction =>
+      postForm<ApiSchemas['Media']>(`/media?kind=${kind}`, { file }, fraction =>
         updateUpload(id, { fraction }),
       ),
   });

@@ -26,6 +26,6 @@ export function useCategories() {
   return useQuery({
     queryKey: ['categories'],
     queryFn: () => getJson<ApiSchemas['Category'][]>('/categories'),
-    staleTime: 'static',
+    staleTime: STALE_TIME_MS,
   });
 }

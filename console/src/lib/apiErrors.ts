@@ -7,6 +7,8 @@ import { NAMESPACES, type Namespace } from '../i18n/namespaces';
 
 type ApiError = ApiSchemas['ApiError'];
 
+const BYTES_PER_MEBIBYTE = 1024 * 1024;
+
 // Each feature translates its own codes, so a code is looked up in every namespace.
 const ALL_NAMESPACES = Object.keys(NAMESPACES) as Namespace[];
 
@@ -34,7 +36,8 @@ export function translateFieldCode(code: string): string {
 export function getErrorMessage(error: unknown): string {
   const apiError = getApiError(error);
   if (apiError) {
-    return translateErrorCode(apiError.code, apiError.details);
+    const maxMegabytes = Math.floor(Number(apiError.details.maxBytes) / BYTES_PER_MEBIBYTE);
+    return translateErrorCode(apiError.code, { ...apiError.details, maxMegabytes });
   }
   return translateErrorCode(isAxiosError(error) ? 'unreachable' : 'unknown');
 }

@@ -2,6 +2,12 @@ import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 import { getApiError } from './apiErrors';
 
+/** For the record in a form, which loads once per visit so that no refresh replaces typed text. */
+export const LOAD_ONCE_OPTIONS = {
+  staleTime: ({ state }: { state: { data: unknown } }) => (state.data === undefined ? 0 : 'static'),
+  gcTime: 0,
+} as const;
+
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     // 'always' turns being offline into an error with Retry, instead of an endless wait.

@@ -36,6 +36,12 @@ export function startSession({ token, editor }: Pick<Session, 'token' | 'editor'
   setSession({ token, editor, isExpired: false });
 }
 
+export function updateSessionEditor(editor: Session['editor']): void {
+  if (currentSession?.editor.id === editor.id) {
+    setSession({ ...currentSession, editor });
+  }
+}
+
 /** Ignores a late refusal of a `token` that a newer sign-in has replaced. */
 export function expireSession(token: string): void {
   if (currentSession?.token === token) {

@@ -7,6 +7,7 @@
   color: inherit;
   box-shadow: 0 24px 64px rgb(0 0 0 / 25%);
   overflow-wrap: anywhere;
+  white-space: normal;
 }
 
 .dialog[open] {

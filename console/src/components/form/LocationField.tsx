@@ -43,6 +43,12 @@ export function LocationField({ pinIcon, pinColor, renderOverlay }: LocationFiel
     },
   );
 
+  function validateCoordinates(value: string): string | undefined {
+    const code = getCoordinatesErrorCode(value, townBounds);
+    // The server accepts a position a little outside the bounds, so it has the last word.
+    return code === 'outside_town' ? undefined : code;
+  }
+
   function pickPosition(coordinates: Coordinates) {
     setValue('coordinates', formatCoordinates(coordinates), {
       shouldDirty: true,
@@ -68,10 +74,10 @@ export function LocationField({ pinIcon, pinColor, renderOverlay }: LocationFiel
       <TextField
         name="coordinates"
         label={t('map.coordinates')}
-        hint={t('map.coordinatesHint')}
+        hint={t(errorCode === 'outside_town' ? 'map.outsideMap' : 'map.coordinatesHint')}
         rules={{
           required: 'position_required',
-          validate: (value: string) => getCoordinatesErrorCode(value, townBounds),
+          validate: validateCoordinates,
           onBlur: () => void (text && trigger('coordinates')),
         }}
       />

@@ -23,7 +23,7 @@ export function PhotoListField({ name, label, hint }: PhotoFieldProps) {
   const { t } = useTranslation();
   const { getValues } = useFormContext<Record<string, string[]>>();
   const { field, fieldState } = useController<Record<string, string[]>>({ name });
-  const { uploads, uploadFile, removeUpload } = useMediaUpload();
+  const { uploads, uploadFile, removeUpload } = useMediaUpload('photo');
   const photoUrls = field.value as string[];
 
   function addPhoto(photoUrl: string) {
@@ -71,9 +71,7 @@ export function PhotoListField({ name, label, hint }: PhotoFieldProps) {
           accept={PHOTO_TYPES}
           multiple
           className={styles.tileZone}
-          onFiles={files =>
-            files.forEach(file => uploadFile(file, 'photo', media => addPhoto(media.url)))
-          }
+          onFiles={files => files.forEach(file => uploadFile(file, media => addPhoto(media.url)))}
         />
       </div>
       <UploadList uploads={uploads} onDismiss={removeUpload} />
@@ -85,7 +83,7 @@ export function PhotoListField({ name, label, hint }: PhotoFieldProps) {
 export function PhotoField({ name, label, hint }: PhotoFieldProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name });
-  const { uploads, uploadFile, removeUpload } = useMediaUpload();
+  const { uploads, uploadFile, removeUpload } = useMediaUpload('photo');
   const photoUrl: string | null = field.value;
 
   return (
@@ -102,7 +100,7 @@ export function PhotoField({ name, label, hint }: PhotoFieldProps) {
           icon={ImagePlus}
           accept={PHOTO_TYPES}
           className={styles.singleZone}
-          onFiles={([file]) => uploadFile(file, 'photo', media => field.onChange(media.url))}
+          onFiles={([file]) => uploadFile(file, media => field.onChange(media.url))}
         />
       )}
       <UploadList uploads={uploads} onDismiss={removeUpload} />

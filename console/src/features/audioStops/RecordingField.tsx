@@ -1,7 +1,7 @@
-import { AudioLines, Trash2 } from 'lucide-react';
-import { useFormContext, useWatch, get, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Localized } from '@okolo/common/localized';
+import { AudioLines, Trash2 } from 'lucide-react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/common/Button';
 import { UploadZone } from '../../components/common/UploadZone';
@@ -19,18 +19,19 @@ interface RecordingValues {
 /** Edits the recording of the language whose tab is open. */
 export function RecordingField() {
   const { t } = useTranslation('audioStops');
-  const name = `audioUrl.${useActiveLanguage()}` as const;
+  const language = useActiveLanguage();
+  const name = `audioUrl.${language}` as const;
   const { setValue } = useFormContext<RecordingValues>();
   const { errors } = useFormState<RecordingValues>();
   const audioUrl = useWatch<RecordingValues, typeof name>({ name });
-  const { uploads, uploadFile, removeUpload } = useMediaUpload();
+  const { uploads, uploadFile, removeUpload } = useMediaUpload('audio');
 
   // An upload keeps the `name` that it started with, even if another tab is open when it ends.
   const setAudioUrl = (url: string) =>
     setValue(name, url, { shouldDirty: true, shouldValidate: true });
 
   return (
-    <FieldGroup label={t('fields.recording')} errorCode={get(errors, name)?.message}>
+    <FieldGroup label={t('fields.recording')} errorCode={errors.audioUrl?.[language]?.message}>
       {audioUrl ? (
         <div className={styles.player}>
           <audio
@@ -51,7 +52,7 @@ export function RecordingField() {
           hint={t('fields.recordingFormats')}
           icon={AudioLines}
           accept="audio/*,.mp3,.wav,.m4a,.ogg"
-          onFiles={([file]) => uploadFile(file, 'audio', media => setAudioUrl(media.url))}
+          onFiles={([file]) => uploadFile(file, media => setAudioUrl(media.url))}
         />
       )}
       <UploadList uploads={uploads} onDismiss={removeUpload} />

@@ -12,7 +12,7 @@ export const baseMapTranslations = defineTranslations({
     size: 'Download size',
     uploadTitle: 'Build from OpenStreetMap',
     instructions:
-      'On openstreetmap.org, show the town and its surroundings, choose Export, and upload the file here.',
+      'Export the town and its surroundings from openstreetmap.org, or from extract.bbbike.org for a larger area, and upload the file here.',
     drop: 'Drop an extract',
     formats: '.osm.pbf, .osm or .osm.gz, up to 200 MB',
     building: 'Drawing the map…',
@@ -42,7 +42,7 @@ export const baseMapTranslations = defineTranslations({
     size: 'Rozmiar do pobrania',
     uploadTitle: 'Utwórz z OpenStreetMap',
     instructions:
-      'Na openstreetmap.org pokaż miasto z okolicą, wybierz Eksport i prześlij tutaj pobrany plik.',
+      'Wyeksportuj miasto z okolicą z openstreetmap.org (większy obszar z extract.bbbike.org) i prześlij plik tutaj.',
     drop: 'Upuść wycinek',
     formats: '.osm.pbf, .osm lub .osm.gz, do 200 MB',
     building: 'Rysowanie mapy…',

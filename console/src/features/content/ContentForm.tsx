@@ -1,4 +1,3 @@
-import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import { ConfirmDialog } from '../../components/common/Dialog';
 import { Page } from '../../components/common/Page';
 import { SaveErrorBanner } from '../../components/form/SaveErrorBanner';
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
-import { UPLOAD_MUTATION_KEY } from '../../hooks/useMediaUpload';
+import { useIsUploading } from '../../hooks/useMediaUpload';
 import type { ContentItem } from './contentType';
 import { useItemTitle } from './ItemLink';
 import { useContentForm, type ContentFormOptions } from './useContentForm';
@@ -43,7 +42,7 @@ export function ContentForm<Item extends ContentItem, Values extends FieldValues
     initialItem,
   );
   const [openDialog, setOpenDialog] = useState<'delete' | 'withdraw' | null>(null);
-  const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
+  const isUploading = useIsUploading();
 
   const { isDirty, errors } = form.formState;
   const title = savedItem ? getItemTitle(type.getTitle(savedItem)) : translateType('newItem');

@@ -6,6 +6,7 @@ import { useParams } from 'react-router';
 import { QueryView } from '../../components/common/StateViews';
 import { NotFoundPage } from '../../components/layout/StatusPages';
 import { getOptionalJson } from '../../lib/apiClient';
+import { LOAD_ONCE_OPTIONS } from '../../lib/queryClient';
 import { ContentForm, type ContentFormProps } from './ContentForm';
 import type { ContentItem } from './contentType';
 
@@ -26,9 +27,7 @@ export function ContentFormPage<Item extends ContentItem, Values extends FieldVa
     queryKey: [props.type.path, 'item', itemId, reloadCount],
     queryFn: () => getOptionalJson<Item>(`${props.type.path}/${itemId}`),
     enabled: !isNew,
-    // The form loads its item once per visit: a background refresh must not replace typed text.
-    staleTime: 'static',
-    gcTime: 0,
+    ...LOAD_ONCE_OPTIONS,
   });
 
   if (isNew) {

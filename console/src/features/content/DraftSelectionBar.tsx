@@ -33,8 +33,18 @@ export function DraftSelectionBar<Item extends ContentItem>({
   });
   const publishMutation = useMutation({
     mutationFn: () =>
-      postJson<ApiSchemas['DraftPublication']>('/drafts/publish', { ids: selectedIds }),
-    onSuccess: () => onSelectionChange([]),
+      postJson<ApiSchemas['PublishedDrafts']>('/drafts/publish', {
+        items: selectedIds.map(id => ({ type: type.kind, id })),
+      }),
+    onSuccess: ({ publishedCount, skipped }) => {
+      if (publishedCount > 0) {
+        toast.success(t('selection.published', { count: publishedCount }));
+      }
+      if (skipped.length > 0) {
+        toast.warning(t('selection.skipped', { count: skipped.length }));
+      }
+      onSelectionChange([]);
+    },
     onError: error => toast.error(getErrorMessage(error)),
   });
 

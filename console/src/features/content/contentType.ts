@@ -1,5 +1,6 @@
 import type { Localized } from '@okolo/common/localized';
-import type { LucideIcon } from 'lucide-react';
+
+import type { KindDescription } from './contentKinds';
 
 export type ContentStatus = 'draft' | 'published';
 
@@ -18,12 +19,7 @@ export interface ItemPage<Item> {
 }
 
 /** What the shared list and form need to know about one kind of content. */
-export interface ContentType<Item extends ContentItem> {
-  /** The collection's path, in the API and in the console. */
-  path: string;
-  /** Holds the keys `title`, `create`, `newItem`, `empty` and `deleteWarning`. */
-  namespace: 'places' | 'audioStops' | 'trails' | 'news' | 'events';
-  icon: LucideIcon;
+export interface ContentType<Item extends ContentItem> extends KindDescription {
   getTitle: (item: Item) => Localized;
   /** The fields that count towards an item's language completeness. */
   getLocalizedFields: (item: Item) => Localized[];

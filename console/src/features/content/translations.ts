@@ -3,6 +3,16 @@ import { defineTranslations } from '../../i18n/defineTranslations';
 export const contentTranslations = defineTranslations({
   en: {
     untitled: 'Untitled',
+    kinds: {
+      place: 'Place',
+      audio_stop: 'Audio stop',
+      trail: 'Trail',
+      news: 'News item',
+      event: 'Event',
+      town: 'Town details',
+      base_map: 'Base map',
+      trail_network: 'Trail network',
+    },
     list: {
       search: 'Search',
       name: 'Name',
@@ -53,6 +63,16 @@ export const contentTranslations = defineTranslations({
   },
   pl: {
     untitled: 'Bez tytułu',
+    kinds: {
+      place: 'Miejsce',
+      audio_stop: 'Przystanek audio',
+      trail: 'Szlak',
+      news: 'Aktualność',
+      event: 'Wydarzenie',
+      town: 'Dane miasta',
+      base_map: 'Mapa bazowa',
+      trail_network: 'Sieć szlaków',
+    },
     list: {
       search: 'Szukaj',
       name: 'Nazwa',

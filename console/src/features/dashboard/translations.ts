@@ -1,3 +1,88 @@
 import { defineTranslations } from '../../i18n/defineTranslations';
 
-export const dashboardTranslations = defineTranslations({ en: {}, pl: {} });
+export const dashboardTranslations = defineTranslations({
+  en: {
+    title: 'Dashboard',
+    draftCount_one: '{{count}} draft',
+    draftCount_other: '{{count}} drafts',
+    noDraftCount: 'No drafts',
+    drafts: 'Drafts',
+    noDrafts: 'There are no drafts waiting.',
+    missingTranslations: 'Missing translations',
+    noMissingTranslations: 'Everything is written in all four languages.',
+    showMore: 'Show more',
+    showFewer: 'Show fewer',
+    unpublishedChanges_one: '{{count}} change is waiting for the next package.',
+    unpublishedChanges_other: '{{count}} changes are waiting for the next package.',
+    upToDate: 'The package has all published changes.',
+    reviewAndPublish: 'Review and publish',
+    setup: {
+      title: 'Four steps to your first guide',
+      done: 'Done',
+      needsAdmin: 'Needs an administrator',
+      town: {
+        title: 'Name the town',
+        description: 'Enter its name and time zone, and add a cover photo.',
+        action: 'Set up the town',
+      },
+      baseMap: {
+        title: 'Build the base map',
+        description: 'Upload an OpenStreetMap extract. Okolo draws the offline map from it.',
+        action: 'Upload an extract',
+      },
+      import: {
+        title: 'Import places and trails',
+        description: 'Choose from what the extract already knows, or add your own.',
+        action: 'Review proposals',
+      },
+      publish: {
+        title: 'Publish the guide',
+        description: 'Publish your drafts, then build the package that phones download.',
+        action: 'Go to publishing',
+      },
+    },
+  },
+  pl: {
+    title: 'Pulpit',
+    draftCount_one: '{{count}} szkic',
+    draftCount_few: '{{count}} szkice',
+    draftCount_many: '{{count}} szkiców',
+    noDraftCount: 'Brak szkiców',
+    drafts: 'Szkice',
+    noDrafts: 'Żaden szkic nie czeka na publikację.',
+    missingTranslations: 'Brakujące tłumaczenia',
+    noMissingTranslations: 'Wszystko jest napisane w czterech językach.',
+    showMore: 'Pokaż więcej',
+    showFewer: 'Pokaż mniej',
+    unpublishedChanges_one: '{{count}} zmiana czeka na następny pakiet.',
+    unpublishedChanges_few: '{{count}} zmiany czekają na następny pakiet.',
+    unpublishedChanges_many: '{{count}} zmian czeka na następny pakiet.',
+    upToDate: 'Pakiet zawiera wszystkie opublikowane zmiany.',
+    reviewAndPublish: 'Przejrzyj i opublikuj',
+    setup: {
+      title: 'Cztery kroki do pierwszego przewodnika',
+      done: 'Gotowe',
+      needsAdmin: 'Wymaga administratora',
+      town: {
+        title: 'Nazwij miasto',
+        description: 'Podaj nazwę i strefę czasową oraz dodaj zdjęcie na okładkę.',
+        action: 'Ustaw miasto',
+      },
+      baseMap: {
+        title: 'Utwórz mapę bazową',
+        description: 'Prześlij wycinek OpenStreetMap. Okolo narysuje z niego mapę offline.',
+        action: 'Prześlij wycinek',
+      },
+      import: {
+        title: 'Zaimportuj miejsca i szlaki',
+        description: 'Wybierz spośród obiektów z wycinka albo dodaj własne.',
+        action: 'Przejrzyj propozycje',
+      },
+      publish: {
+        title: 'Opublikuj przewodnik',
+        description: 'Opublikuj szkice, a potem zbuduj pakiet, który pobiorą telefony.',
+        action: 'Przejdź do publikacji',
+      },
+    },
+  },
+});

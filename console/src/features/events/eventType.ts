@@ -1,14 +1,12 @@
 import type { ApiSchemas } from '@okolo/common/api';
-import { CalendarDays } from 'lucide-react';
 
+import { CONTENT_KINDS } from '../content/contentKinds';
 import type { ContentType } from '../content/contentType';
 
 export type TownEvent = ApiSchemas['Event'];
 
 export const eventType: ContentType<TownEvent> = {
-  path: '/events',
-  namespace: 'events',
-  icon: CalendarDays,
+  ...CONTENT_KINDS.event,
   getTitle: event => event.title,
   getLocalizedFields: event => [event.title, event.body],
 };

@@ -1,14 +1,12 @@
 import type { ApiSchemas } from '@okolo/common/api';
-import { MapPin } from 'lucide-react';
 
+import { CONTENT_KINDS } from '../content/contentKinds';
 import type { ContentType } from '../content/contentType';
 
 export type Place = ApiSchemas['Place'];
 
 export const placeType: ContentType<Place> = {
-  path: '/places',
-  namespace: 'places',
-  icon: MapPin,
+  ...CONTENT_KINDS.place,
   getTitle: place => place.name,
   getLocalizedFields: place => [place.name, place.description, place.openingNotes],
 };
