@@ -7,43 +7,39 @@ from flask import Flask
 from flask_smorest import Api
 from marshmallow import fields
 
-from okolo.basemap.schemas import BaseMapSchema
+from okolo.auth.editor_views import blueprint as editors_blueprint
+from okolo.auth.views import blueprint as auth_blueprint
 from okolo.basemap.views import blueprint as basemap_blueprint
-from okolo.content.schemas import TownSettingsSchema
+from okolo.content.views import blueprint as content_blueprint
 from okolo.health import blueprint as health_blueprint
-from okolo.jobs.schemas import JobSchema
+from okolo.jobs.views import blueprint as jobs_blueprint
 from okolo.media.fields import UploadedAsset
+from okolo.media.views import blueprint as media_blueprint
 from okolo.osm_import.views import blueprint as osm_import_blueprint
-from okolo.publishing.schemas import ContentPackageSchema, ContentVersionSchema, FeedSchema
-from okolo.push.schemas import DeviceSchema, NoticeListSchema
+from okolo.publishing.schemas import ContentPackageSchema
+from okolo.publishing.views import blueprint as publishing_blueprint
 from okolo.push.views import blueprint as push_blueprint
 from okolo.schemas import ApiErrorSchema
 from okolo.trails.views import blueprint as trails_blueprint
-from okolo.weather.schemas import WeatherSnapshotSchema
 from okolo.weather.views import blueprint as weather_blueprint
+from okolo.website.public_api import blueprint as public_api_blueprint
 from okolo.website.views import blueprint as website_blueprint
 
 BLUEPRINTS = (
     health_blueprint,
+    auth_blueprint,
+    editors_blueprint,
+    content_blueprint,
+    media_blueprint,
+    jobs_blueprint,
+    publishing_blueprint,
     trails_blueprint,
     basemap_blueprint,
     osm_import_blueprint,
     push_blueprint,
     weather_blueprint,
+    public_api_blueprint,
     website_blueprint,
-)
-# Schemas that clients need although no route may refer to them.
-STANDALONE_SCHEMAS = (
-    ApiErrorSchema,
-    ContentPackageSchema,
-    ContentVersionSchema,
-    FeedSchema,
-    JobSchema,
-    BaseMapSchema,
-    DeviceSchema,
-    NoticeListSchema,
-    WeatherSnapshotSchema,
-    TownSettingsSchema,
 )
 
 
@@ -66,8 +62,8 @@ def create_api(app: Flask) -> Api:
     api.ma_plugin.converter.add_attribute_function(_describe_string_enum)
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
-    for schema in STANDALONE_SCHEMAS:
-        api.ma_plugin.converter.resolve_nested_schema(schema)
+    # The package is a stored file, so no route refers to its schema.
+    api.spec.components.schema("ContentPackage", schema=ContentPackageSchema)
     return api
 
 

@@ -10,6 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from okolo.api import create_api
 from okolo.auth.access import authorize_request
+from okolo.auth.cli import create_admin
 from okolo.config import REDIS_TIMEOUT_SEC, load_config
 from okolo.errors import register_error_handlers
 from okolo.extensions import AppContextTask, celery, db, limiter, mail, migrate, socketio
@@ -47,6 +48,7 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     register_error_handlers(app)
     configure_security(app)
     app.before_request(authorize_request)
+    app.cli.add_command(create_admin)
 
     if proxy_count := app.config["TRUSTED_PROXY_COUNT"]:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]

@@ -45,6 +45,11 @@ class FieldError(ApiError):
         super().__init__(422, "validation_failed", message, fields=fields)
 
 
+def create_size_error(max_bytes: int | None) -> ApiError:
+    message = f"The request body exceeds the limit of {max_bytes} bytes."
+    return ApiError(413, "too_large", message, details={"maxBytes": max_bytes})
+
+
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _create_error_response)
     app.register_error_handler(HTTPException, _handle_http_exception)
@@ -102,11 +107,7 @@ def _flatten_messages(
 
 
 def _handle_oversized_request(_error: RequestEntityTooLarge) -> Response:
-    max_bytes = request.max_content_length
-    message = f"The request body exceeds the limit of {max_bytes} bytes."
-    return _create_error_response(
-        ApiError(413, "too_large", message, details={"maxBytes": max_bytes})
-    )
+    return _create_error_response(create_size_error(request.max_content_length))
 
 
 def _handle_concurrent_write(_error: StaleDataError | IntegrityError) -> Response:

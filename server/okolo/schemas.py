@@ -7,6 +7,8 @@ from marshmallow import EXCLUDE, Schema, fields
 
 from okolo.database import Status
 
+BINARY_OPENAPI = {"type": "string", "format": "binary"}
+
 
 def convert_to_camel_case(name: str) -> str:
     first_word, *other_words = name.split("_")

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
-from sqlalchemy import select
+from celery.schedules import crontab
+from sqlalchemy import delete, select
 
 from okolo.database import get_current_time
 from okolo.extensions import celery, db
@@ -8,6 +9,7 @@ from okolo.jobs.models import UNFINISHED_STATUSES, Job
 from okolo.jobs.runner import enqueue_job
 
 RECOVERY_INTERVAL = timedelta(seconds=30)
+RETENTION_PERIOD = timedelta(days=30)
 
 
 @celery.task
@@ -21,4 +23,11 @@ def recover_jobs() -> None:
         enqueue_job(job)
 
 
+@celery.task
+def delete_old_jobs() -> None:
+    db.session.execute(delete(Job).where(Job.finished_at < get_current_time() - RETENTION_PERIOD))
+    db.session.commit()
+
+
+celery.add_periodic_task(crontab(hour=3, minute=0), delete_old_jobs.s())
 celery.add_periodic_task(RECOVERY_INTERVAL, recover_jobs.s(), expires=RECOVERY_INTERVAL.seconds)

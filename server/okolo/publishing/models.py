@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from okolo.database import Base, get_current_time
 
+PUBLISH_LOCK = "publish"
+
 
 class ContentVersion(Base):
     """A published package. The row outlives its assets, so it has no foreign key to them."""
@@ -28,7 +30,7 @@ class ContentVersion(Base):
     audio_bytes: Mapped[dict[str, int]] = mapped_column(JSONB)
     # Every asset that a phone needs to install this version.
     asset_names: Mapped[list[str]] = mapped_column(ARRAY(Text), deferred=True)
-    # The type, id, revision and title of each item, to list what has changed since.
+    # The type, id, fingerprint and title of each item, to list what has changed since.
     inventory: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, deferred=True)
 
     @property
