@@ -1,7 +1,6 @@
 import type { ZodType } from 'zod';
 
 import type { KeyValueStorage } from '../services/keyValueStorage';
-import { parseJson } from '../utils/json';
 
 /** Returns the JSON value at `key`, or null if it is absent or does not match `schema`. */
 export async function readStoredValue<Value>(
@@ -10,7 +9,14 @@ export async function readStoredValue<Value>(
   schema: ZodType<Value>,
 ): Promise<Value | null> {
   const text = await storage.getItem(key);
-  return text === null ? null : parseJson(text, schema);
+  if (text === null) {
+    return null;
+  }
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
 }
 
 export function writeStoredValue(

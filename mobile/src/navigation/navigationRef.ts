@@ -18,3 +18,12 @@ export function openAboveHome<Name extends keyof SharedParams>(
   const homeTab = { name: 'HomeTab', state: { routes: [{ name: 'Home' }, { name, params }] } };
   navigationRef.resetRoot({ routes: [{ name: 'Tabs', state: { routes: [homeTab] } }] });
 }
+
+/** Returns to the screen that opened Download. On a first run there is none, and Home opens. */
+export function leaveDownloadScreen(): void {
+  if (navigationRef.getRootState()?.routes[0].name === 'Tabs') {
+    navigationRef.goBack();
+  } else {
+    navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] });
+  }
+}

@@ -33,7 +33,7 @@ export type SharedParams = {
 export type FullScreenParams = {
   Language: undefined;
   Download: undefined;
-  AudioPlayer: undefined;
+  AudioPlayer: { audioStopId: string };
   Walk: undefined;
   QrScanner: undefined;
   Browser: { url: string };

@@ -13,11 +13,9 @@ import type { CameraTarget, MapBounds, MapViewProps } from '../../services/mapVi
 import { createStyleHook } from '../../styles/createStyleHook';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
+import { TOWN_ZOOM } from './camera';
 import { PIN_IMAGES } from './pinImages';
 import { createPositionLayers, createPositionOverlay } from './positionOverlay';
-
-/** Shows the streets around the centre, with their names. */
-const TOWN_ZOOM = 14.5;
 
 interface TownMapProps extends Pick<MapViewProps, 'ref' | 'overlays' | 'onPress' | 'onUserMove'> {
   /** Defaults to the town's centre. */

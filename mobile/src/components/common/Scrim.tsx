@@ -1,0 +1,29 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { useTheme } from '../../context/SettingsContext';
+
+/** Fades the top of a photo towards the background colour, so that text stays legible on any photo. */
+export function Scrim({ height }: { height: number }) {
+  const { colors } = useTheme();
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={[styles.scrim, { height }]}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.background} stopOpacity={0.65} />
+            <Stop offset={0.5} stopColor={colors.background} stopOpacity={0.55} />
+            <Stop offset={1} stopColor={colors.background} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+});
