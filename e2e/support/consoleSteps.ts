@@ -1,8 +1,12 @@
+import { REPOSITORY_DIRECTORY } from '@okolo/dev/scripts/settings';
 import logins from '@okolo/dev/test-logins.json';
 import { expect, type Locator, type Page } from '@playwright/test';
+import path from 'node:path';
 
-import type { Role } from './editorApi';
+import { EditorApi, type Role } from './editorApi';
 import type { Stack } from './stack';
+
+export const DEMO_TOWN_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev/demo-town');
 
 const JOB_TIMEOUT_MS = 60_000;
 
@@ -27,14 +31,14 @@ export async function submitSignInForm(
   await getButton(page, 'Sign in').click();
 }
 
-/** Opens the console at `path` and signs in with a test login. */
+/** Opens the console at `pagePath` and signs in with a test login. */
 export async function signIn(
   page: Page,
   stack: Stack,
   role: Role = 'admin',
-  path = '/',
+  pagePath = '/',
 ): Promise<void> {
-  await page.goto(stack.consoleUrl + path);
+  await page.goto(stack.consoleUrl + pagePath);
   await submitSignInForm(page, logins[role]);
   await expect(getMenu(page)).toBeAttached();
 }
@@ -65,4 +69,35 @@ export async function readMailedLink(stack: Stack, email: string): Promise<strin
     expect(link).not.toBe('');
   }).toPass({ timeout: JOB_TIMEOUT_MS });
   return link;
+}
+
+/** Opens the form of the item named `title` from its list. */
+export async function openItem(page: Page, menuEntry: string, title: string): Promise<void> {
+  await openMenuEntry(page, menuEntry);
+  await page.getByRole('searchbox').fill(title);
+  await page.getByRole('link', { name: title, exact: true }).click();
+  await expect(page.getByRole('heading', { name: title, level: 1 })).toBeVisible();
+}
+
+/** `pictureName` is a file in the demo town's pictures of places. */
+export async function uploadPlacePhoto(page: Page, pictureName: string): Promise<void> {
+  const photos = page.getByRole('img', { name: /^Photo \d+$/ });
+  const photoCount = await photos.count();
+  await page
+    .getByLabel('Drop photos')
+    .setInputFiles(path.join(DEMO_TOWN_DIRECTORY, 'pictures/places', pictureName));
+  await expect(photos).toHaveCount(photoCount + 1);
+}
+
+/** Revokes the tokens of a test login, by setting its password to the same value. */
+export async function revokeSessions(stack: Stack, role: Role): Promise<void> {
+  const { password } = logins[role];
+  const api = await EditorApi.signIn(stack, role);
+  await api.send('PUT', '/auth/password', { currentPassword: password, password });
+}
+
+/** Waits until the page has its heading and nothing on it is loading. */
+export async function waitForConsolePage(page: Page): Promise<void> {
+  await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: /Loading|Wczytywanie/ })).toHaveCount(0);
 }
