@@ -1,5 +1,6 @@
-import { Buffer } from 'buffer';
 import zlib from 'react-zlib-js';
+// The library accepts its own Buffer class on every engine, but not Node's.
+import Buffer from 'react-zlib-js/buffer';
 
 import { getAssetPath } from './assets';
 import { InstallError } from './installError';

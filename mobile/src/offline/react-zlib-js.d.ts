@@ -1,3 +1,7 @@
+declare module 'react-zlib-js/buffer' {
+  export { Buffer as default } from 'buffer';
+}
+
 declare module 'react-zlib-js' {
   import type { Buffer } from 'buffer';
 

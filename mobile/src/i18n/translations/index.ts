@@ -12,4 +12,6 @@ export { planner } from './planner';
 export { scanner } from './scanner';
 export { settings } from './settings';
 export { trails } from './trails';
+export { trips } from './trips';
+export { walk } from './walk';
 export { weather } from './weather';
