@@ -1,3 +1,70 @@
-export function TrailDetailScreen() {
-  return null;
+import { RouteOff } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../components/common/AppText';
+import { Card } from '../components/common/Card';
+import { ContentView } from '../components/common/ContentView';
+import { Screen } from '../components/common/Screen';
+import { ScreenHeader } from '../components/common/ScreenHeader';
+import { StateView } from '../components/common/StateView';
+import { CourseDetail } from '../components/trails/CourseDetail';
+import { Figures } from '../components/trails/Figures';
+import { DifficultyBadge } from '../components/trails/TrailCard';
+import { useFormatters } from '../hooks/useFormatters';
+import { useTrailNetwork } from '../hooks/useTrailNetwork';
+import { openTab } from '../navigation/navigationRef';
+import type { ScreenProps } from '../navigation/routes';
+import type { MappedTrail } from '../offline/trailNetwork';
+import { SPACING } from '../styles/theme';
+import { formatDuration } from '../utils/format';
+
+export function TrailDetailScreen({ route }: ScreenProps<'TrailDetail'>) {
+  const { t } = useTranslation();
+  const { localize } = useFormatters();
+  const query = useTrailNetwork();
+  const trail = query.data?.trails.find(({ id }) => id === route.params.trailId);
+
+  return (
+    <Screen>
+      <ScreenHeader title={trail && localize(trail.name)} />
+      <ContentView query={query} skeleton="detail">
+        {() =>
+          trail ? (
+            <TrailDetail key={trail.id} trail={trail} />
+          ) : (
+            <StateView
+              icon={RouteOff}
+              title={t('trails.removed.title')}
+              message={t('trails.removed.message')}
+              action={{ label: t('trails.removed.action'), onPress: () => openTab('Trails') }}
+            />
+          )
+        }
+      </ContentView>
+    </Screen>
+  );
 }
+
+function TrailDetail({ trail }: { trail: MappedTrail }) {
+  const { t } = useTranslation();
+  const { localize, formatDistance } = useFormatters();
+  const description = localize(trail.description);
+  return (
+    <CourseDetail course={trail} waypointsTitle={t('trails.stops')}>
+      <Card style={styles.summary}>
+        <Figures
+          figures={[
+            { value: formatDistance(trail.lengthKm * 1000), label: t('trails.length') },
+            { value: formatDuration(trail.durationMin), label: t('trails.duration') },
+            { value: `${trail.elevationGainM} m`, label: t('trails.elevationGain') },
+          ]}
+        />
+        <DifficultyBadge difficulty={trail.difficulty} />
+      </Card>
+      {description !== '' && <AppText selectable>{description}</AppText>}
+    </CourseDetail>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: SPACING.sm } });

@@ -127,22 +127,22 @@ export function createPolyline(coordinates: LatLon[]): Polyline {
   return { lengthM: offsetsM[offsetsM.length - 1], projectPoint };
 }
 
-/** Returns the part of `coordinates` from its start to `offsetM`. */
+/** Returns the part of `coordinates` from `offsetM` to its end. `offsetsM` is parallel to it. */
 export function slicePolyline(
   coordinates: LatLon[],
   offsetsM: number[],
   offsetM: number,
 ): LatLon[] {
-  const endIndex = offsetsM.findIndex(vertexOffsetM => vertexOffsetM > offsetM);
-  if (endIndex === -1) {
-    return coordinates;
+  const nextIndex = offsetsM.findIndex(vertexOffsetM => vertexOffsetM > offsetM);
+  if (nextIndex === -1) {
+    return [];
   }
-  const [startLat, startLon] = coordinates[endIndex - 1];
-  const [endLat, endLon] = coordinates[endIndex];
-  const fraction =
-    (offsetM - offsetsM[endIndex - 1]) / (offsetsM[endIndex] - offsetsM[endIndex - 1]);
+  const [startLat, startLon] = coordinates[nextIndex - 1];
+  const [endLat, endLon] = coordinates[nextIndex];
+  const edgeLengthM = offsetsM[nextIndex] - offsetsM[nextIndex - 1];
+  const fraction = (offsetM - offsetsM[nextIndex - 1]) / edgeLengthM;
   return [
-    ...coordinates.slice(0, endIndex),
     [startLat + fraction * (endLat - startLat), startLon + fraction * (endLon - startLon)],
+    ...coordinates.slice(nextIndex),
   ];
 }

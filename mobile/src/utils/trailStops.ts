@@ -6,18 +6,13 @@ import { createPolyline } from './polyline';
 /** Passes this close to a stop's nearest one count as equally near, so the first of them wins. */
 const EQUAL_PASS_MARGIN_M = 15;
 
-export interface TrailStop<Place> {
-  place: Place;
-  /** How far along the trail a walker first passes `place`. */
-  offsetM: number;
-}
-
-export function sortStopsInWalkingOrder<Place extends Coordinates>(
+/** Adds `offsetM` to each stop: how far along `coordinates` a walker first passes it. */
+export function sortStopsInWalkingOrder<Stop extends Coordinates>(
   coordinates: LatLon[],
-  places: Place[],
-): TrailStop<Place>[] {
+  stops: Stop[],
+): (Stop & { offsetM: number })[] {
   const { projectPoint } = createPolyline(coordinates);
-  return places
-    .map(place => ({ place, offsetM: projectPoint(place, EQUAL_PASS_MARGIN_M)[0].offsetM }))
+  return stops
+    .map(stop => ({ ...stop, offsetM: projectPoint(stop, EQUAL_PASS_MARGIN_M)[0].offsetM }))
     .sort((first, second) => first.offsetM - second.offsetM);
 }

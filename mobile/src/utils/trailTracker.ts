@@ -13,7 +13,7 @@ const FINISH_DISTANCE_M = 15;
 /** A pass that is this much farther from a fix than the nearest pass is not a candidate. */
 const PASS_MARGIN_M = 35;
 /** A trail whose ends are this close is a loop, and this much of each end is its trailhead. */
-const TRAILHEAD_LENGTH_M = 100;
+export const TRAILHEAD_LENGTH_M = 100;
 
 export interface TrailProgress {
   remainingM: number;
@@ -27,6 +27,7 @@ export interface TrailProgress {
 }
 
 export interface TrailTracker {
+  lengthM: number;
   getProgress(): TrailProgress;
   update(fix: LocationFix): TrailProgress;
 }
@@ -113,5 +114,5 @@ export function createTrailTracker(
     return progress;
   }
 
-  return { getProgress: () => progress, update };
+  return { lengthM, getProgress: () => progress, update };
 }

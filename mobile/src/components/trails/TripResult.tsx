@@ -1,0 +1,50 @@
+import { CalendarPlus } from 'lucide-react-native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { SPACING } from '../../styles/theme';
+import type { Course } from '../../utils/course';
+import type { TripRoute } from '../../utils/tripPlanning';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { SaveTripSheet } from './SaveTripSheet';
+import { LocationDeniedNote, StartWalkButton } from './StartWalkButton';
+import { TripFigures } from './TripFigures';
+
+export function TripResult({ route, course }: { route: TripRoute; course: Course }) {
+  const { t } = useTranslation();
+  const { localize } = useFormatters();
+  const [isSaveOpen, setIsSaveOpen] = useState(false);
+  return (
+    <>
+      <TripFigures route={route} />
+      <AppText variant="caption" color="mutedText">
+        {course.junctions.map(junction => localize(junction.name)).join(' – ')}
+      </AppText>
+      <LocationDeniedNote />
+      <View style={styles.actions}>
+        <Button
+          label={t('trips.save')}
+          icon={CalendarPlus}
+          variant="outlined"
+          onPress={() => setIsSaveOpen(true)}
+          style={styles.action}
+        />
+        <StartWalkButton course={course} style={styles.action} />
+      </View>
+      <SaveTripSheet
+        isOpen={isSaveOpen}
+        route={route}
+        defaultName={localize(course.name)}
+        onClose={() => setIsSaveOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1, paddingHorizontal: SPACING.md },
+});

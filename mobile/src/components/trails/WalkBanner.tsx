@@ -1,0 +1,34 @@
+import { Flag, Footprints } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+
+import { useWalkState } from '../../context/WalkContext';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useAppNavigation } from '../../navigation/routes';
+import { summarizeWalk } from '../../utils/walkSummary';
+import { Banner } from '../common/Banner';
+
+/** Leads back to the walk in progress. */
+export function WalkBanner() {
+  const { t } = useTranslation();
+  const { localize, formatDistance } = useFormatters();
+  const navigation = useAppNavigation();
+  const walk = useWalkState(currentWalk => currentWalk);
+  if (!walk) {
+    return null;
+  }
+  const { course, lengthM, progress } = walk;
+  const { isFinished } = progress;
+  const { remainingM } = summarizeWalk(progress, lengthM, course.durationMin);
+  return (
+    <Banner
+      icon={isFinished ? Flag : Footprints}
+      tone="warning"
+      title={t(isFinished ? 'walk.event.finished' : 'walk.continue')}
+      message={t('walk.summary', {
+        name: localize(course.name),
+        distance: formatDistance(remainingM),
+      })}
+      onPress={() => navigation.navigate('Walk')}
+    />
+  );
+}
