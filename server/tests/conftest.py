@@ -16,7 +16,12 @@ from okolo.auth.models import Editor, Role
 from okolo.extensions import celery, db, limiter
 from okolo.media.storage import DiskStorage
 from tests.support.database import create_temporary_database, reset_database
-from tests.support.factories import create_editor, create_session_token
+from tests.support.factories import (
+    configure_town,
+    create_base_map,
+    create_editor,
+    create_session_token,
+)
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 settings.load_profile("seeded")
@@ -98,6 +103,12 @@ def editor_client(app, editor) -> FlaskClient:
 @pytest.fixture
 def admin_client(app, admin) -> FlaskClient:
     return create_signed_in_client(app, admin)
+
+
+@pytest.fixture
+def publishable_town(app) -> None:
+    configure_town()
+    create_base_map()
 
 
 def create_signed_in_client(app: Flask, editor: Editor) -> FlaskClient:

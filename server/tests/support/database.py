@@ -6,11 +6,12 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import psycopg
-from sqlalchemy import delete, event, insert, make_url
+from sqlalchemy import delete, event, insert, make_url, text
 
 from okolo.content.models import Town
 from okolo.database import Base
 from okolo.extensions import db
+from tests.support.waiting import wait_until
 
 SERVER_URL = make_url(os.environ.get("DATABASE_URL") or "postgresql://localhost/postgres").set(
     drivername="postgresql"
@@ -58,3 +59,13 @@ def record_statements() -> Iterator[list[str]]:
         yield statements
     finally:
         event.remove(db.engine, "before_cursor_execute", append_statement)
+
+
+def wait_for_blocked_connection() -> None:
+    """Wait until a connection to the test database is waiting for a lock."""
+    statement = text(
+        "SELECT count(*) FROM pg_stat_activity "
+        "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        wait_until(lambda: connection.scalar(statement))
