@@ -19,6 +19,9 @@ MAX_SEGMENT_GAP_M = 250
 # Some receivers write values such as -32768 or 1e25 for an unknown elevation.
 MIN_ELEVATION_M, MAX_ELEVATION_M = -500, 9000
 
+# The XML_ERR_UNSUPPORTED_ENCODING and XML_ERR_INVALID_ENCODING of libxml2.
+ENCODING_ERROR_CODES = (32, 81)
+
 TrackKind = Literal["track", "route"]
 
 
@@ -77,8 +80,7 @@ def _parse_document(content: bytes) -> etree._Element:
         root = etree.fromstring(content.lstrip(), parser)
     except etree.XMLSyntaxError as error:
         message = f"The file is not well-formed XML: {error.msg}."
-        is_encoding_error = "ENCODING" in error.error_log.last_error.type_name
-        code = "gpx_invalid_encoding" if is_encoding_error else "gpx_invalid_xml"
+        code = "gpx_invalid_encoding" if error.code in ENCODING_ERROR_CODES else "gpx_invalid_xml"
         raise GpxError(code, message, line=error.lineno or 1) from error
     root_name = root.tag.rpartition("}")[2]
     if root_name != "gpx":

@@ -20,7 +20,7 @@ from okolo.inputs import (
 from okolo.schemas import InputSchema
 from okolo.trails.gpx import MAX_ELEVATION_M, MAX_TRACK_COUNT, MIN_ELEVATION_M
 from okolo.trails.models import Difficulty
-from okolo.trails.schemas import GEOMETRY_OPENAPI
+from okolo.trails.schemas import POSITION_OPENAPI
 from okolo.trails.track_import import DEFAULT_COLOUR
 
 MAX_SEGMENT_COUNT = 2_000
@@ -32,10 +32,11 @@ MAX_ELEVATION_GAIN_M = 30_000
 
 def create_geometry_field() -> fields.List[Any]:
     return fields.List(
-        fields.Tuple((create_latitude_field(), create_longitude_field())),
+        fields.Tuple(
+            (create_latitude_field(), create_longitude_field()), metadata=POSITION_OPENAPI
+        ),
         required=True,
         validate=validate.Length(2, MAX_POSITION_COUNT, error="out_of_range"),
-        metadata=GEOMETRY_OPENAPI,
     )
 
 

@@ -5,16 +5,14 @@ from marshmallow import fields, validate
 from okolo.schemas import ContentRecordSchema, EditableRecordSchema, LocalizedSchema, OutputSchema
 from okolo.trails.models import Difficulty, Trail
 
-# OpenAPI of [lat, lon][]. A Raw field also skips marshmallow's per-number work on long lines.
-GEOMETRY_OPENAPI = {
+POSITION_OPENAPI = {
     "type": "array",
-    "items": {
-        "type": "array",
-        "prefixItems": [{"type": "number"}, {"type": "number"}],
-        "minItems": 2,
-        "maxItems": 2,
-    },
+    "prefixItems": [{"type": "number"}, {"type": "number"}],
+    "minItems": 2,
+    "maxItems": 2,
 }
+# Responses describe a geometry on a Raw field, which skips marshmallow's work per number.
+GEOMETRY_OPENAPI = {"type": "array", "items": POSITION_OPENAPI}
 
 
 class TrailNodeSchema(OutputSchema):
@@ -102,6 +100,7 @@ class TrackPreviewSchema(OutputSchema):
     geometry = fields.Raw(metadata=GEOMETRY_OPENAPI)
     measurement = fields.Nested(TrailMeasurementSchema)
     shared_length_m = fields.Integer()
+    shared_geometries = fields.List(fields.Raw(metadata=GEOMETRY_OPENAPI))
     new_geometries = fields.List(fields.Raw(metadata=GEOMETRY_OPENAPI))
     new_junctions = fields.Raw(metadata=GEOMETRY_OPENAPI)
     is_partly_outside_town = fields.Boolean()

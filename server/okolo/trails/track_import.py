@@ -34,6 +34,7 @@ class TrackPreview:
     geometry: list[Position]
     measurement: Measurement
     shared_length_m: int
+    shared_geometries: list[list[Position]]
     new_geometries: list[list[Position]]
     new_junctions: list[Position]
     is_partly_outside_town: bool
@@ -61,6 +62,7 @@ def preview_track(track: Polyline) -> TrackPreview:
         geometry=build_chain_polyline(plan.steps).geometry,
         measurement=measure_chain(plan.steps, _get_gain_override_m(track, plan.steps)),
         shared_length_m=round(sum(step.polyline.length_m for step in shared_steps)),
+        shared_geometries=[step.polyline.geometry for step in shared_steps],
         new_geometries=[segment.polyline.geometry for segment in plan.new_segments],
         new_junctions=list(plan.new_nodes.values()),
         is_partly_outside_town=not _get_town_area().covers(shapely.LineString(track.geometry)),

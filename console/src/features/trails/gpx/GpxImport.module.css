@@ -1,0 +1,61 @@
+label.largeZone {
+  min-height: 280px;
+}
+
+label.compactZone {
+  flex-flow: row wrap;
+  gap: 4px 12px;
+  min-height: 52px;
+  padding-block: 8px;
+}
+
+.tracks {
+  display: grid;
+  gap: 8px;
+  max-height: 280px;
+  overflow-y: auto;
+}
+
+.track {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  align-items: center;
+  gap: 0 12px;
+  padding: 8px 12px;
+  border: 1px solid var(--color-border);
+  border-radius: var(--radius-control);
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}
+
+.track input {
+  grid-row: span 2;
+  width: 18px;
+  height: 18px;
+  margin: 0;
+}
+
+.track:has(:checked) {
+  border-color: var(--color-primary);
+  background: var(--color-tint);
+}
+
+.track:has(:disabled) {
+  color: var(--color-muted-text);
+  cursor: not-allowed;
+}
+
+.changes {
+  display: grid;
+  gap: 8px;
+}
+
+.changes div {
+  display: flex;
+  justify-content: space-between;
+  gap: 16px;
+}
+
+.changes dd {
+  font-weight: 600;
+}
