@@ -2,6 +2,7 @@ import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Polygon } from 'geojson';
 
 import type { ColorScheme } from './colors';
+import type { Bounds } from './geo';
 import type { Language } from './localized';
 import { createAreaLayers } from './mapStyleAreas';
 import { createLabelLayers } from './mapStyleLabels';
@@ -12,13 +13,6 @@ import { TILE_SOURCE_ID } from './mapStyleSource';
 export { MAP_FONTS } from './mapStyleSource';
 
 const OUTSIDE_SOURCE_ID = 'basemap-outside';
-
-interface Bounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
 
 export interface MapStyleOptions {
   /** Absolute URL or file URI of the PMTiles file. */

@@ -78,7 +78,8 @@ def read_features(extract: Extract, bounds: BoundingBox | None) -> FeatureList:
     points_and_lines = _WkbBuffer(features, bounds, is_area=False)
     areas = _WkbBuffer(features, bounds, is_area=True)
 
-    node_filter = osmium.filter.KeyFilter(*tag_rules.POINT_RULES).enable_for(osmium.osm.NODE)
+    node_filter = osmium.filter.KeyFilter(*tag_rules.POINT_RULES)
+    node_filter.enable_for(osmium.osm.NODE)
     processor = osmium.FileProcessor(extract.file, osmium.osm.NODE | osmium.osm.WAY)
     for entity in processor.with_locations().with_filter(node_filter):
         if isinstance(entity, osmium.osm.Node):

@@ -1,5 +1,6 @@
 """Reads the elements of an extract that places, trails and junction names come from."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from pathlib import Path
 
@@ -29,7 +30,7 @@ class PointElement:
 class RouteElement:
     osm_id: str
     tags: dict[str, str]
-    ways: list[shapely.Geometry]
+    ways: Sequence[shapely.Geometry]
     """The member ways that the extract has, in the relation's order, as (lon, lat) lines."""
     has_missing_ways: bool
 

@@ -72,7 +72,7 @@ def _find_covering_walk(graph: "nx.Graph[Position]") -> list[Position]:
     odd_vertices = [vertex for vertex in graph if len(graph[vertex]) % 2]
     if len(odd_vertices) > MAX_ODD_VERTEX_COUNT:
         raise RouteSkippedError(SkipReason.TOO_BRANCHED)
-    multigraph = nx.MultiGraph(graph)
+    multigraph: nx.MultiGraph[Position] = nx.MultiGraph(graph)
     start = next(iter(graph))
     if odd_vertices:
         distances = _build_distance_graph(graph, odd_vertices)

@@ -48,6 +48,7 @@ class OsmProposalsSchema(OutputSchema):
 
 
 class OsmImportedRecordSchema(OutputSchema):
+    kind = fields.Enum(RecordKind, by_value=True)
     osm_id = fields.String()
     id = fields.UUID()
     status = fields.Enum(Status, by_value=True)

@@ -48,8 +48,9 @@ def read_proposals() -> Response:
 @blueprint.response(202, JobSchema)
 def start_import(body: dict[str, list[str]]) -> Job:
     """Start importing proposals as drafts. Those that the guide already has are skipped."""
-    parameters = _get_extract_parameters() | {"osmIds": body["osm_ids"]}
-    return start_job(JobKind.OSM_IMPORT, parameters, [parameters["extractName"]])
+    parameters = _get_extract_parameters()
+    selection = {"osmIds": body["osm_ids"]}
+    return start_job(JobKind.OSM_IMPORT, parameters | selection, [parameters["extractName"]])
 
 
 @blueprint.get("/osm-import/records")

@@ -12,8 +12,8 @@ export function ImportedDraftsBanner({ records }: { records: ImportedRecord[] })
   const { t } = useTranslation('osmImport');
   const [isConfirming, setIsConfirming] = useState(false);
   const publishDrafts = usePublishDrafts();
-  const draftIds = records.filter(record => record.status === 'draft').map(record => record.id);
-  const count = draftIds.length;
+  const drafts = records.filter(record => record.status === 'draft');
+  const count = drafts.length;
 
   if (count === 0) {
     const packageLink = (
@@ -38,7 +38,7 @@ export function ImportedDraftsBanner({ records }: { records: ImportedRecord[] })
           </Button>
         }
       >
-        {t('drafts.message')}
+        {t(publishDrafts.data?.skipped.length ? 'drafts.incomplete' : 'drafts.message')}
       </Banner>
       {isConfirming && (
         <ConfirmDialog
@@ -47,7 +47,7 @@ export function ImportedDraftsBanner({ records }: { records: ImportedRecord[] })
           isLoading={publishDrafts.isPending}
           error={publishDrafts.error}
           onConfirm={() =>
-            publishDrafts.mutate(draftIds, { onSuccess: () => setIsConfirming(false) })
+            publishDrafts.mutate(drafts, { onSuccess: () => setIsConfirming(false) })
           }
           onClose={() => setIsConfirming(false)}
         >

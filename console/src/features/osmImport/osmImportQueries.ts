@@ -32,7 +32,9 @@ export function useStartImport() {
 
 export function usePublishDrafts() {
   return useMutation({
-    mutationFn: (ids: string[]) =>
-      postJson<ApiSchemas['DraftPublication']>('/drafts/publish', { ids }),
+    mutationFn: (drafts: ImportedRecord[]) =>
+      postJson<ApiSchemas['PublishedDrafts']>('/drafts/publish', {
+        items: drafts.map(({ kind, id }) => ({ type: kind, id })),
+      }),
   });
 }

@@ -1,6 +1,5 @@
 import type { ApiSchemas } from '@okolo/common/api';
-
-import type { Bounds } from '../../utils/coordinates';
+import type { Bounds } from '@okolo/common/geo';
 
 export type PlaceProposal = ApiSchemas['OsmPlaceProposal'];
 export type TrailProposal = ApiSchemas['OsmTrailProposal'];

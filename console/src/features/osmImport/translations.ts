@@ -73,6 +73,7 @@ export const osmImportTranslations = defineTranslations({
     },
     drafts: {
       message: 'Visitors do not see imported drafts until you publish them.',
+      incomplete: 'These drafts lack a Polish name or a course. Complete them in Places or Trails.',
       publish_one: 'Publish {{count}} draft',
       publish_other: 'Publish {{count}} drafts',
       confirm: 'Publish',
@@ -170,6 +171,8 @@ export const osmImportTranslations = defineTranslations({
     },
     drafts: {
       message: 'Odwiedzający zobaczą zaimportowane szkice dopiero po ich opublikowaniu.',
+      incomplete:
+        'Tym szkicom brakuje polskiej nazwy lub przebiegu. Uzupełnij je w Miejscach lub Szlakach.',
       publish_one: 'Opublikuj {{count}} szkic',
       publish_few: 'Opublikuj {{count}} szkice',
       publish_many: 'Opublikuj {{count}} szkiców',
