@@ -8,6 +8,11 @@ import { launchApp, pressTab } from '../support/renderApp';
 
 const textRenders = jest.spyOn(appText, 'AppText');
 
+const finishPendingWork = () => act(() => jest.advanceTimersByTimeAsync(1000));
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+afterEach(() => jest.useRealTimers());
+
 /** Opens Places above Home, then returns the texts that render for a fix `movedM` further north. */
 async function getTextsRenderedByFix(movedM: number): Promise<string[]> {
   const phone = await createInstalledPhone({
@@ -20,9 +25,11 @@ async function getTextsRenderedByFix(movedM: number): Promise<string[]> {
   await screen.findByText('Castle');
   await pressTab('Places');
   await screen.findByRole('button', { name: /Monument/ });
+  await finishPendingWork();
   textRenders.mockClear();
 
   await act(async () => phone.services.location.emitFix(getPositionNorth(movedM)));
+  await finishPendingWork();
 
   return textRenders.mock.calls.map(([{ children }]) => [children].flat().join(''));
 }

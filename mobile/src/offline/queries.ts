@@ -2,7 +2,7 @@ import { type Coordinates, toRadians } from '@okolo/common/geo';
 
 import type { DatabaseService, SqlValue } from '../services/database';
 import type { AssetOwner } from './statements';
-import type { ContentRecord, ContentTable, Installation, PackageAsset, Place } from './types';
+import type { ContentRecord, ContentTable, Installation, PackageAsset } from './types';
 
 /** `json()` makes SQLite validate each value, so that a corrupt one is detected as corruption. */
 async function readValues<Value>(
@@ -39,19 +39,18 @@ export async function readRecord<Table extends ContentTable>(
 }
 
 /** Ranks by planar distance, which has the same order as haversine across one town. */
-export function readNearestPlaces(
+export async function readNearestPlaceIds(
   database: DatabaseService,
-  origin: Coordinates,
+  { lat, lon }: Coordinates,
   limit: number,
-): Promise<Place[]> {
-  const lonScale = Math.cos(toRadians(origin.lat));
-  return readValues(
-    database,
-    `(SELECT id, (lat - ?) * (lat - ?) + (lon - ?) * (lon - ?) * ? AS distance
-      FROM placePositions ORDER BY distance LIMIT ?)
-     CROSS JOIN places USING (id) ORDER BY distance`,
-    [origin.lat, origin.lat, origin.lon, origin.lon, lonScale ** 2, limit],
+): Promise<string[]> {
+  const lonScale = Math.cos(toRadians(lat));
+  const rows = await database.queryRows<{ id: string }>(
+    `SELECT id FROM placePositions
+     ORDER BY (lat - ?) * (lat - ?) + (lon - ?) * (lon - ?) * ? LIMIT ?`,
+    [lat, lat, lon, lon, lonScale ** 2, limit],
   );
+  return rows.map(row => row.id);
 }
 
 export function readAssets(database: DatabaseService, owner: AssetOwner): Promise<PackageAsset[]> {

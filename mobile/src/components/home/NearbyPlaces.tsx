@@ -2,11 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useRecord } from '../../hooks/useContent';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNearbyPlaces } from '../../hooks/useNearbyPlaces';
 import { openTab } from '../../navigation/navigationRef';
 import { useAppNavigation } from '../../navigation/routes';
-import type { Place, Town } from '../../offline/types';
+import type { Town } from '../../offline/types';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { DistanceText } from '../common/DistanceText';
@@ -15,8 +16,8 @@ import { PlacePicture } from '../places/PlacePicture';
 
 export function NearbyPlaces({ town }: { town: Town }) {
   const { t } = useTranslation();
-  const { places, isNearUser } = useNearbyPlaces(town);
-  if (!places?.length) {
+  const { placeIds, isNearUser } = useNearbyPlaces(town);
+  if (!placeIds?.length) {
     return null;
   }
   return (
@@ -36,22 +37,23 @@ export function NearbyPlaces({ town }: { town: Town }) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}
       >
-        {places.map(place => (
-          <NearbyPlace key={place.id} place={place} />
+        {placeIds.map(placeId => (
+          <NearbyPlace key={placeId} placeId={placeId} />
         ))}
       </ScrollView>
     </View>
   );
 }
 
-const NearbyPlace = memo(function NearbyPlace({ place }: { place: Place }) {
+const NearbyPlace = memo(function NearbyPlace({ placeId }: { placeId: string }) {
   const { localize } = useFormatters();
   const navigation = useAppNavigation();
+  const { data: place } = useRecord('places', placeId);
+  if (!place) {
+    return null;
+  }
   return (
-    <Touchable
-      onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-      style={styles.place}
-    >
+    <Touchable onPress={() => navigation.navigate('PlaceDetail', { placeId })} style={styles.place}>
       <PlacePicture place={place} style={styles.picture} />
       <AppText variant="label" numberOfLines={2}>
         {localize(place.name)}
