@@ -7,5 +7,5 @@ bind = "127.0.0.1:8000"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 # Each open console holds one thread for its WebSocket.
 worker_class = "gthread"
-threads = 16
+threads = 32
 graceful_timeout = 10

@@ -9,7 +9,6 @@ from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from okolo.api import create_api
-from okolo.auth.access import authorize_request
 from okolo.auth.cli import create_admin
 from okolo.config import REDIS_TIMEOUT_SEC, load_config
 from okolo.errors import register_error_handlers
@@ -47,7 +46,6 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     create_api(app)
     register_error_handlers(app)
     configure_security(app)
-    app.before_request(authorize_request)
     app.cli.add_command(create_admin)
 
     if proxy_count := app.config["TRUSTED_PROXY_COUNT"]:

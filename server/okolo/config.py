@@ -26,6 +26,8 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
     _validate_secret_key(settings["SECRET_KEY"])
 
     public_url = settings["PUBLIC_URL"].rstrip("/")
+    if not public_url.startswith(("https://", "http://")):
+        raise ConfigurationError(f"PUBLIC_URL must be an http(s) URL, got {public_url!r}.")
     redis_key_prefix = settings.get("REDIS_KEY_PREFIX", "okolo")
     return {
         "SECRET_KEY": settings["SECRET_KEY"],

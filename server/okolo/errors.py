@@ -86,7 +86,7 @@ def _handle_http_exception(error: HTTPException) -> Response:
 
 def _handle_validation_error(error: ValidationError) -> Response:
     fields: dict[str, list[str]] = {}
-    for path, message in _flatten_messages(error.normalized_messages()):
+    for path, message in _flatten_messages({error.field_name: error.messages}):
         fallback_code = message if FIELD_CODE_PATTERN.fullmatch(message) else "invalid"
         code = MARSHMALLOW_MESSAGE_CODES.get(message, fallback_code)
         fields.setdefault(".".join(path) or "_schema", []).append(code)

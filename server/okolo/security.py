@@ -1,7 +1,10 @@
-"""Cross-origin policy and security headers."""
+"""Cross-origin policy, security headers and the checks that precede every view."""
 
-from flask import Flask, Response
+from flask import Flask, Response, request
 from flask_cors import CORS
+from werkzeug.exceptions import BadRequest
+
+from okolo.auth.access import authorize_request
 
 # What the app and the town's website read. Any origin may; none of it depends on a token.
 OPEN_PATH_PATTERN = r"^/(assets|content|devices|feed|glyphs|notices|public|weather)(/.*)?$"
@@ -29,7 +32,18 @@ def configure_security(app: Flask) -> None:
         },
         max_age=PREFLIGHT_MAX_AGE_SEC,
     )
+    app.before_request(authorize_request)
+    app.before_request(_reject_unparsable_json)
     app.after_request(_add_default_headers)
+
+
+def _reject_unparsable_json() -> None:
+    """Answer 400 to deep nesting and huge integers, which webargs lets through as a 500."""
+    if request.method != "GET" and request.is_json and request.get_data():
+        try:
+            request.get_json()
+        except RecursionError as error:
+            raise BadRequest("The JSON body is nested too deeply.") from error
 
 
 def _add_default_headers(response: Response) -> Response:

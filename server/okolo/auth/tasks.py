@@ -43,7 +43,7 @@ class MailDeliveryError(Exception):
 
 def enqueue_account_mail(email: str, kind: MailKind) -> None:
     try:
-        send_account_mail.apply_async((email, kind.value), argsrepr=f"(<email>, {kind.value})")
+        send_account_mail.delay(email, kind.value)
     except BrokerError as error:
         logger.error("The %s message was not enqueued: %s", kind, error)
         raise ApiError(503, "queue_unavailable", "Redis is unavailable.") from error

@@ -20,16 +20,20 @@ class TokenPurpose(enum.StrEnum):
 
 def encode_token(editor: Editor, purpose: TokenPurpose, expires_at: datetime) -> str:
     claims = {"sub": str(editor.id), "aud": purpose, "ver": editor.token_version, "exp": expires_at}
-    return jwt.encode(claims, current_app.config["SECRET_KEY"], ALGORITHM)
+    return jwt.encode(claims, _load_key(), ALGORITHM)
 
 
 def find_token_editor(token: str, purpose: TokenPurpose) -> Editor | None:
     """Return the active editor of `token`, or None if it is invalid, expired or revoked."""
     try:
-        claims = jwt.decode(token, current_app.config["SECRET_KEY"], [ALGORITHM], audience=purpose)
+        claims = jwt.decode(token, _load_key(), [ALGORITHM], audience=purpose)
     except (jwt.InvalidTokenError, UnicodeEncodeError):
         return None
     editor = db.session.get(Editor, uuid.UUID(claims["sub"]))
     if editor is None or not editor.is_active or editor.token_version != claims["ver"]:
         return None
     return editor
+
+
+def _load_key() -> jwt.Key:
+    return jwt.Key.load(current_app.config["SECRET_KEY"], ALGORITHM)

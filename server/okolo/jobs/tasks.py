@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from celery.schedules import crontab
+from celery.schedules import crontab, schedule
 from sqlalchemy import delete, select
 
 from okolo.database import get_current_time
@@ -30,4 +30,6 @@ def delete_old_jobs() -> None:
 
 
 celery.add_periodic_task(crontab(hour=3, minute=0), delete_old_jobs.s())
-celery.add_periodic_task(RECOVERY_INTERVAL, recover_jobs.s(), expires=RECOVERY_INTERVAL.seconds)
+celery.add_periodic_task(
+    schedule(RECOVERY_INTERVAL), recover_jobs.s(), expires=RECOVERY_INTERVAL.seconds
+)

@@ -30,7 +30,7 @@ def store_audio(path: Path) -> Asset:
     with create_temporary_directory() as directory:
         output_path = directory / "recording.m4a"
         try:
-            with av.open(str(path), options=INPUT_OPTIONS, metadata_errors="ignore") as source:
+            with av.open(str(path), options=INPUT_OPTIONS) as source:
                 duration_sec = _encode_aac(_normalize_loudness(_decode_mono(source)), output_path)
         except av.FFmpegError as error:
             raise _create_invalid_audio_error() from error
@@ -65,6 +65,9 @@ def _normalize_loudness(frames: Iterable[av.AudioFrame]) -> Iterator[av.AudioFra
             time_base=Fraction(1, SAMPLE_RATE),
         ),
         graph.add("loudnorm", LOUDNESS_TARGET),
+        graph.add("aresample", str(SAMPLE_RATE)),
+        # loudnorm gives under 3 s of silence an infinite gain, and the encoder refuses the NaNs.
+        graph.add("aeval", "if(isnan(val(0)),0,val(0))"),
         graph.add("abuffersink"),
     ).configure()
     for frame in itertools.chain(frames, [None]):

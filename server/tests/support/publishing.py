@@ -2,7 +2,10 @@ import gzip
 import json
 from typing import Any
 
+import httpx
 from flask.testing import FlaskClient
+
+from tests.support.waiting import wait_until
 
 
 def run_publish_job(client: FlaskClient) -> dict[str, Any]:
@@ -17,3 +20,9 @@ def publish_package(client: FlaskClient) -> dict[str, Any]:
     assert job["status"] == "succeeded", job
     package_url = client.get("/content/latest").json["packageUrl"]
     return json.loads(gzip.decompress(client.get(package_url).data))
+
+
+def wait_for_job(console: httpx.Client, job_id: str) -> dict[str, Any]:
+    """Return the job once a real worker has finished it."""
+    wait_until(lambda: console.get(f"/jobs/{job_id}").json().get("finishedAt"))
+    return console.get(f"/jobs/{job_id}").json()

@@ -1,0 +1,92 @@
+from datetime import timedelta
+
+from sqlalchemy import text, update
+
+from okolo import response_cache
+from okolo.content.models import NewsItem
+from okolo.database import Status, get_current_time
+from okolo.extensions import db
+from tests.support.database import record_statements
+from tests.support.factories import create_event, create_news_item, create_photo, create_place
+from tests.support.waiting import wait_until
+
+
+def test_published_news_needs_no_package(client):
+    news_item = create_news_item()
+
+    assert [item["id"] for item in client.get("/feed").json["news"]] == [str(news_item.id)]
+
+
+def test_drafts_and_scheduled_news_stay_out(client):
+    create_event(status=Status.DRAFT)
+    create_news_item(status=Status.DRAFT)
+    create_news_item(published_at=get_current_time() + timedelta(hours=1))
+
+    feed = client.get("/feed").json
+
+    assert feed["news"] == feed["events"] == []
+
+
+def test_ended_event_stays_in(client):
+    create_event(start_at=get_current_time() - timedelta(days=400))
+
+    assert len(client.get("/feed").json["events"]) == 1
+
+
+def test_link_to_a_draft_place_is_removed(client):
+    create_event(place_id=create_place(status=Status.DRAFT).id)
+
+    assert client.get("/feed").json["events"][0]["placeId"] is None
+
+
+def test_assets_list_the_image_and_its_thumbnail(client):
+    photo = create_photo()
+    create_news_item(image=photo)
+
+    paths = {asset["path"] for asset in client.get("/feed").json["assets"]}
+
+    assert paths == {photo.name, photo.thumbnail_name}
+
+
+def test_unchanged_feed_gets_304_after_an_unrelated_edit(client):
+    etag = client.get("/feed").headers["ETag"]
+    create_place()
+
+    assert client.get("/feed", headers={"If-None-Match": etag}).status_code == 304
+
+
+def test_changed_feed_is_sent_again(client):
+    etag = client.get("/feed").headers["ETag"]
+    create_news_item()
+
+    assert client.get("/feed", headers={"If-None-Match": etag}).status_code == 200
+
+
+def test_repeated_request_runs_no_statement(client, monkeypatch):
+    monkeypatch.setattr(response_cache, "MAX_AGE_SEC", 3600)
+
+    def is_served_without_statements():
+        with record_statements() as statements:
+            client.get("/feed")
+        return statements == []
+
+    assert wait_until(is_served_without_statements)
+
+
+def test_commit_in_another_process_empties_the_cache(client, monkeypatch):
+    monkeypatch.setattr(response_cache, "MAX_AGE_SEC", 3600)
+    create_news_item(status=Status.DRAFT)
+    client.get("/feed")
+
+    with db.engine.begin() as connection:
+        connection.execute(update(NewsItem).values(status=Status.PUBLISHED))
+        connection.execute(text(f"NOTIFY {response_cache.CHANNEL}"))
+
+    assert wait_until(lambda: client.get("/feed").json["news"])
+
+
+def test_scheduled_news_appears_without_a_commit(client, monkeypatch):
+    monkeypatch.setattr(response_cache, "MAX_AGE_SEC", 0.1)
+    create_news_item(published_at=get_current_time() + timedelta(seconds=0.3))
+
+    assert wait_until(lambda: client.get("/feed").json["news"])
