@@ -1,9 +1,13 @@
 import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { RouteParams } from '../../src/navigation/routes';
 import { createInstalledPhone, type Phone, type PhoneOptions } from './phone';
+
+/** The tab navigator updates its state on a timer after each switch. */
+const TAB_TRANSITION_MS = 100;
 
 // A screen's first render transpiles its modules, which takes seconds on a loaded machine.
 configure({ asyncUtilTimeout: 15_000 });
@@ -32,7 +36,10 @@ export async function pressByRole(role: string, name: string | RegExp): Promise<
 
 export const pressButton = (name: string | RegExp) => pressByRole('button', name);
 
-export const pressTab = (name: string) => pressByRole('tab', name);
+export async function pressTab(name: string): Promise<void> {
+  await pressByRole('tab', name);
+  await act(() => sleep(TAB_TRANSITION_MS));
+}
 
 /** Opens a screen without the presses that lead to it. */
 export async function navigateTo<Name extends keyof RouteParams>(

@@ -5,6 +5,7 @@ import {
   useContext,
   useEffect,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -30,6 +31,8 @@ export function SettingsProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [settings, setSettings] = useState<Settings | null>(null);
+  // A caller may hold `updateSettings` across a permission prompt, so it merges into the latest value.
+  const latestSettingsRef = useRef<Settings | null>(null);
 
   useEffect(() => {
     void loadSettings(services).then(setSettings);
@@ -43,7 +46,8 @@ export function SettingsProvider({ children }: PropsWithChildren) {
       settings && {
         settings,
         updateSettings(changes: Partial<Settings>) {
-          const nextSettings = { ...settings, ...changes };
+          const nextSettings = { ...settings, ...latestSettingsRef.current, ...changes };
+          latestSettingsRef.current = nextSettings;
           setSettings(nextSettings);
           return saveSettings(services.storage, nextSettings);
         },

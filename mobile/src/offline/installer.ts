@@ -64,7 +64,15 @@ export async function installVersion(
 
   const assets = contentPackage.assets.filter(asset => isAssetNeeded(asset, language));
   await database.runTransaction(createAssetStatements('pending', [packageAsset, ...assets]));
-  await downloadMissingAssets(services, assets, options);
+  await downloadMissingAssets(services, assets, {
+    signal: options.signal,
+    onProgress: progress =>
+      options.onProgress?.({
+        ...progress,
+        receivedBytes: progress.receivedBytes + version.sizeBytes,
+        totalBytes: progress.totalBytes + version.sizeBytes,
+      }),
+  });
   await database.runTransaction(createPackageStatements(contentPackage));
 }
 

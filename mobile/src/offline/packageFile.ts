@@ -24,7 +24,7 @@ export function createPackageAsset(version: ContentVersion): PackageAsset {
     url: version.packageUrl,
     sha256: version.packageSha256,
     sizeBytes: version.sizeBytes,
-    // The Download screen counts the package under "Map and texts".
+    // `kind` only selects a progress group, and the package belongs to "Map and texts".
     kind: 'tiles',
     languages: [],
   };

@@ -1,4 +1,3 @@
-import type { Bounds } from '@okolo/common/geo';
 import { createMapStyle } from '@okolo/common/mapStyle';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { useLocationState } from '../../context/LocationContext';
 import { useServices } from '../../context/ServicesContext';
 import { useLanguage, useTheme } from '../../context/SettingsContext';
 import type { Installation } from '../../offline/types';
-import type { CameraTarget, MapBounds, MapViewProps } from '../../services/mapView';
+import type { CameraTarget, MapViewProps } from '../../services/mapView';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -26,10 +25,6 @@ interface TownMapProps extends Pick<MapViewProps, 'ref' | 'overlays' | 'onPress'
   /** The height of whatever covers the map's lower edge. The attribution stays above it. */
   bottomInset?: number;
   style?: StyleProp<ViewStyle>;
-}
-
-export function toMapBounds({ west, south, east, north }: Bounds): MapBounds {
-  return [west, south, east, north];
 }
 
 /** The offline base map with `overlays`, the user's position and the attribution. */

@@ -9,7 +9,7 @@ import type { MapOverlay, OverlayLayer } from '../../services/mapView';
 import { PIN_SCALE } from './pinImages';
 
 /** Pins closer than their own width merge, up to the zoom at which neighbouring houses separate. */
-const CLUSTER = { radius: 36, maxZoom: 16 };
+const CLUSTER = { radius: 36, maxZoom: 15 };
 
 interface PlacesOverlayOptions {
   id: string;
