@@ -31,7 +31,7 @@ function listCommands(env: Record<string, string>): ConcurrentlyCommandInput[] {
   const pythonModules = {
     api: `flask --app okolo.app run --reload --port ${PORTS.api}`,
     worker: 'celery --quiet -A okolo.worker worker --concurrency 2',
-    beat: `celery --quiet -A okolo.worker beat --schedule "${schedulePath}"`,
+    beat: `celery --quiet -A okolo.worker beat --schedule "${schedulePath}" --loglevel warning`,
     mail: `okolo_dev.mail_sink --smtp-port ${PORTS.smtp} --http-port ${PORTS.mailbox}`,
     weather: `okolo_dev.fake_weather --port ${PORTS.weather}`,
   };
