@@ -1,5 +1,14 @@
 import type { ApiSchemas } from '@okolo/common/api';
+import { QrCode } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
 
-export function PlaqueLink(_props: { place: ApiSchemas['Place'] }) {
-  return null;
+import { LinkButton } from '../../components/common/Button';
+
+export function PlaqueLink({ place }: { place: ApiSchemas['Place'] }) {
+  const { t } = useTranslation('plaque');
+  return (
+    <LinkButton variant="text" icon={QrCode} to={`/places/${place.id}/plaque`}>
+      {t('title')}
+    </LinkButton>
+  );
 }

@@ -1,3 +1,8 @@
 import type { RouteObject } from 'react-router';
 
-export const plaqueRoutes: RouteObject[] = [];
+export const plaqueRoutes: RouteObject[] = [
+  {
+    path: 'places/:itemId/plaque',
+    lazy: { Component: async () => (await import('./PlaquePage')).PlaquePage },
+  },
+];

@@ -1,3 +1,5 @@
 import type { RouteObject } from 'react-router';
 
-export const pushRoutes: RouteObject[] = [];
+export const pushRoutes: RouteObject[] = [
+  { path: 'push', lazy: { Component: async () => (await import('./PushPage')).PushPage } },
+];
