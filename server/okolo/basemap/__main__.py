@@ -23,10 +23,10 @@ def main() -> None:
     arguments = parser.parse_args()
     town_bounds = BoundingBox(*arguments.bounds) if arguments.bounds else None
     try:
-        bounds = build_tile_pack(arguments.input, arguments.output, town_bounds)
+        area = build_tile_pack(arguments.input, arguments.output, town_bounds)
     except (ExtractError, OSError) as error:
         sys.exit(f"error: {error}")
-    print(f"Wrote {arguments.output} ({arguments.output.stat().st_size} bytes) for {bounds}")
+    print(f"Wrote {arguments.output} ({arguments.output.stat().st_size} bytes) for {area.bounds}")
 
 
 if __name__ == "__main__":

@@ -4,6 +4,7 @@ import gzip
 from collections.abc import Callable
 from itertools import product
 from pathlib import Path
+from typing import NamedTuple
 
 import numpy as np
 import shapely
@@ -17,6 +18,7 @@ from okolo.basemap.feature_table import FeatureTable, create_feature_table
 from okolo.basemap.tag_rules import LAYER_NAMES, MAX_ZOOM, MIN_ZOOM
 from okolo.basemap.tile_geometry import Tile
 from okolo.basemap.tiling import generate_tiles, get_tile_ranges
+from okolo.basemap.town_center import find_town_center
 
 # About 80 x 80 km in Central Europe. A larger pack is too big a download for a phone.
 MAX_TILE_COUNT = 10_000
@@ -29,6 +31,12 @@ READING_PROGRESS = 0.4
 ProgressCallback = Callable[[float], None]
 
 
+class MapArea(NamedTuple):
+    bounds: BoundingBox
+    center_lat: float
+    center_lon: float
+
+
 def ignore_progress(_fraction: float) -> None:
     """The ProgressCallback of a caller that shows no progress."""
 
@@ -38,8 +46,8 @@ def build_tile_pack(
     output_path: Path,
     town_bounds: BoundingBox | None = None,
     report_progress: ProgressCallback = ignore_progress,
-) -> BoundingBox:
-    """Write the tile pack and return its bounds: the extract's, limited to `town_bounds`.
+) -> MapArea:
+    """Write the tile pack of the extract's area, limited to `town_bounds`.
 
     Raises ExtractError before `output_path` is opened if the extract is unusable.
     """
@@ -55,8 +63,9 @@ def build_tile_pack(
     if len(table.geometries) == 0:
         raise _create_no_features_error()
     report_progress(READING_PROGRESS)
-    _write_tile_pack(table, bounds, output_path, report_progress)
-    return bounds
+    area = MapArea(bounds, *find_town_center(features, bounds))
+    _write_tile_pack(table, area, output_path, report_progress)
+    return area
 
 
 def _select_bounds(
@@ -101,19 +110,19 @@ def _create_no_features_error() -> ExtractError:
 
 
 def _write_tile_pack(
-    table: FeatureTable, bounds: BoundingBox, output_path: Path, report_progress: ProgressCallback
+    table: FeatureTable, area: MapArea, output_path: Path, report_progress: ProgressCallback
 ) -> None:
     with output_path.open("wb") as output_file:
         writer = Writer(output_file)
         for zoom in range(MIN_ZOOM, MAX_ZOOM + 1):
-            tiles = [Tile(zoom, x, y) for x, y in product(*get_tile_ranges(bounds, zoom))]
+            tiles = [Tile(zoom, x, y) for x, y in product(*get_tile_ranges(area.bounds, zoom))]
             for tile, data in generate_tiles(table, sorted(tiles, key=_get_tile_id)):
                 # A constant mtime gives the same extract the same hash, so phones skip it.
                 writer.write_tile(_get_tile_id(tile), gzip.compress(data, GZIP_LEVEL, mtime=0))
             # Each zoom takes about twice the time of the previous one.
             report_progress(READING_PROGRESS + (1 - READING_PROGRESS) / 2 ** (MAX_ZOOM - zoom))
         writer.finalize(
-            _create_header(bounds),
+            _create_header(area),
             {
                 "attribution": "© OpenStreetMap contributors",
                 "vector_layers": [
@@ -127,15 +136,15 @@ def _get_tile_id(tile: Tile) -> int:
     return int(zxy_to_tileid(tile.zoom, tile.x, tile.y))
 
 
-def _create_header(bounds: BoundingBox) -> dict[str, object]:
+def _create_header(area: MapArea) -> dict[str, object]:
     return {
         "tile_type": TileType.MVT,
         "tile_compression": Compression.GZIP,
-        "min_lon_e7": round(bounds.west * 1e7),
-        "min_lat_e7": round(bounds.south * 1e7),
-        "max_lon_e7": round(bounds.east * 1e7),
-        "max_lat_e7": round(bounds.north * 1e7),
-        "center_lon_e7": round(bounds.center_lon * 1e7),
-        "center_lat_e7": round(bounds.center_lat * 1e7),
+        "min_lon_e7": round(area.bounds.west * 1e7),
+        "min_lat_e7": round(area.bounds.south * 1e7),
+        "max_lon_e7": round(area.bounds.east * 1e7),
+        "max_lat_e7": round(area.bounds.north * 1e7),
+        "center_lon_e7": round(area.center_lon * 1e7),
+        "center_lat_e7": round(area.center_lat * 1e7),
         "center_zoom": MAX_ZOOM - 1,
     }

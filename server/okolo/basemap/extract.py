@@ -11,6 +11,7 @@ from tempfile import TemporaryDirectory
 import osmium
 
 from okolo.basemap.bounding_box import BoundingBox
+from okolo.basemap.sorting import write_sorted_copy
 
 MAX_EXTRACT_BYTES = 200 * 1024 * 1024
 SIGNATURE_BYTES = 4096
@@ -30,7 +31,7 @@ class ExtractError(Exception):
 
 @dataclass(frozen=True)
 class Extract:
-    """`file` is PBF, sorted by type and id. `bounds` is None if its header has none."""
+    """`file` is PBF, with nodes before ways. `bounds` is None if its header has none."""
 
     file: osmium.io.File
     bounds: BoundingBox | None
@@ -67,7 +68,7 @@ def open_extract(path: Path) -> Iterator[Extract]:
         with osmium.io.Reader(input_path, osmium.osm.NOTHING) as reader:
             header = reader.header()
         is_sorted = header.get("sorting") == "Type_then_ID"
-        sorted_path = input_path if is_sorted else _write_sorted_copy(input_path)
+        sorted_path = input_path if is_sorted else write_sorted_copy(input_path)
         yield Extract(osmium.io.File(sorted_path), _get_header_bounds(header))
 
 
@@ -103,16 +104,6 @@ def _decompress_xml(source_path: Path, target_path: Path) -> None:
                     "extract_too_large",
                     f"The decompressed XML exceeds {MAX_EXTRACT_BYTES} bytes. Convert it to PBF.",
                 )
-
-
-def _write_sorted_copy(input_path: Path) -> Path:
-    """Ways get their coordinates in one pass, which needs every node to precede them."""
-    sorted_path = input_path.with_name("sorted.osm.pbf")
-    reader = osmium.MergeInputReader()
-    reader.add_file(str(input_path))
-    with osmium.SimpleWriter(sorted_path) as writer:
-        reader.apply(writer)
-    return sorted_path
 
 
 def _get_header_bounds(header: osmium.io.Header) -> BoundingBox | None:

@@ -3,7 +3,7 @@
 from pathlib import Path
 
 from okolo.basemap.bounding_box import BoundingBox
-from okolo.basemap.builder import ProgressCallback, build_tile_pack, ignore_progress
+from okolo.basemap.builder import MapArea, ProgressCallback, build_tile_pack, ignore_progress
 from okolo.basemap.models import BASE_MAP_ID, BaseMap
 from okolo.content.queries import get_town
 from okolo.database import Bounds, get_current_time
@@ -32,7 +32,7 @@ def install_base_map(
     town_bounds = get_town().bounds
     with create_temporary_directory() as directory:
         tile_pack_path = directory / "town.pmtiles"
-        box = build_tile_pack(
+        area = build_tile_pack(
             extract_path,
             tile_pack_path,
             town_bounds and BoundingBox(**town_bounds),
@@ -43,21 +43,21 @@ def install_base_map(
 
     base_map = db.session.get(BaseMap, BASE_MAP_ID) or BaseMap()
     base_map.tile_pack, base_map.extract = tile_pack, extract
-    base_map.bounds = _convert_to_bounds(box)
+    base_map.bounds = _convert_to_bounds(area.bounds)
     base_map.built_at = get_current_time()
     db.session.add(base_map)
-    _fill_town_location(box)
+    _fill_town_location(area)
     return base_map
 
 
-def _fill_town_location(box: BoundingBox) -> None:
+def _fill_town_location(area: MapArea) -> None:
     town = get_town()
     # An admin may have saved the town during the build.
     db.session.refresh(town, with_for_update=True)
     if town.bounds is None:
-        town.bounds = _convert_to_bounds(box)
+        town.bounds = _convert_to_bounds(area.bounds)
     if town.center_lat is None or town.center_lon is None:
-        town.center_lat, town.center_lon = round(box.center_lat, 6), round(box.center_lon, 6)
+        town.center_lat, town.center_lon = round(area.center_lat, 6), round(area.center_lon, 6)
 
 
 def _convert_to_bounds(box: BoundingBox) -> Bounds:

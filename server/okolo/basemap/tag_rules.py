@@ -31,6 +31,8 @@ WATER = FeatureClass("water", "water", MIN_ZOOM)
 PARK = FeatureClass("landcover", "park", 11)
 SQUARE = FeatureClass("landcover", "square", 13)
 TUNNEL = FeatureClass("road", "tunnel", 12)
+TOWN = FeatureClass("label", "town", MIN_ZOOM)
+VILLAGE = FeatureClass("label", "village", 10)
 PEAK = FeatureClass("label", "peak", 11)
 
 LANDMARK_BUILDINGS = frozenset(
@@ -83,8 +85,8 @@ LINE_RULES = _index_by_tag(
 
 POINT_RULES = _index_by_tag(
     {
-        FeatureClass("label", "town", MIN_ZOOM): "place=city|town",
-        FeatureClass("label", "village", 10): "place=village",
+        TOWN: "place=city|town",
+        VILLAGE: "place=village",
         FeatureClass("label", "suburb", 12): "place=suburb|quarter|hamlet",
         FeatureClass("label", "locality", 14): "place=neighbourhood|locality|isolated_dwelling",
         FeatureClass("label", "square", 15): "place=square",

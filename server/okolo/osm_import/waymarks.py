@@ -15,7 +15,7 @@ WAYMARK_COLOURS = {
     "black": "#1F2937",
     "gray": "#6B7280",
 }
-DEFAULT_COLOUR = "#007A7A"
+DEFAULT_COLOUR = "#A21CAF"
 HEX_COLOUR_PATTERN = re.compile(r"#[0-9A-F]{6}")
 
 

@@ -19,7 +19,7 @@ ENTITY_XML = b'<?xml version="1.0"?>%s<!DOCTYPE osm [<!ENTITY a "b">]><osm versi
 def build_from_bytes(tmp_path):
     def build_pack(content, town_bounds=None):
         (tmp_path / "upload").write_bytes(content)
-        return build_tile_pack(tmp_path / "upload", tmp_path / "pack", town_bounds)
+        return build_tile_pack(tmp_path / "upload", tmp_path / "pack", town_bounds).bounds
 
     return build_pack
 
@@ -39,6 +39,12 @@ def test_gzipped_xml_builds(build_from_bytes, tmp_path):
 
 def test_unsorted_pbf_builds(build_from_bytes, street_pbf, tmp_path):
     build_from_bytes(street_pbf)
+
+    assert TilePack(tmp_path / "pack").find_classes((500, 100)) == ["street"]
+
+
+def test_way_with_a_negative_node_id_builds(build_from_bytes, tmp_path):
+    build_from_bytes(STREET_XML.replace(b'id="3"', b'id="-3"').replace(b'ref="3"', b'ref="-3"'))
 
     assert TilePack(tmp_path / "pack").find_classes((500, 100)) == ["street"]
 

@@ -5,7 +5,7 @@ import pytest
 from okolo.content.queries import get_town
 from okolo.extensions import db
 from okolo.jobs.models import Job, JobStatus
-from tests.basemap.osm_document import BOUNDS, create_street_document
+from tests.basemap.osm_document import BOUNDS, convert_to_position, create_street_document
 from tests.support.factories import configure_town
 
 STREET_XML = create_street_document().encode_xml()
@@ -35,7 +35,18 @@ def test_first_base_map_fills_the_town_bounds(admin_client):
     assert get_town().bounds == BOUNDS._asdict()
 
 
-def test_first_base_map_fills_the_town_centre(admin_client):
+def test_first_base_map_centres_the_town_on_its_place_node(admin_client):
+    document = create_street_document()
+    document.add_node((1000, 900), {"place": "village", "name": "Wioska"})
+    document.add_node((300, 200), {"place": "town", "name": "Testowo"})
+
+    upload_extract(admin_client, document.encode_xml())
+
+    town = get_town()
+    assert (town.center_lat, town.center_lon) == pytest.approx(convert_to_position((300, 200)))
+
+
+def test_town_without_a_place_node_is_centred_in_its_bounds(admin_client):
     upload_extract(admin_client)
 
     assert get_town().center_lat == pytest.approx(BOUNDS.center_lat)

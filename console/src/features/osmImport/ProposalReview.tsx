@@ -71,7 +71,7 @@ export function ProposalReview({ proposals, records }: ProposalReviewProps) {
           />
         </Card>
         <Stack className={styles.mapColumn}>
-          <MapView label={t('map.label')} height="min(56vh, 560px)">
+          <MapView label={t('map.label')} height="min(48vh, 520px)">
             <ProposalLayers
               proposals={matches}
               selection={selection}
