@@ -93,7 +93,7 @@ export const commonTranslations = defineTranslations({
       unavailable: 'This browser cannot show the map.',
       coordinates: 'Coordinates',
       outsideMap: 'The base map does not cover this position.',
-      coordinatesHint: 'Click the map, drag the pin, or paste latitude and longitude.',
+      coordinatesHint: 'Click the map, drag the pin or paste them here.',
     },
     job: { queued: 'Waiting to start…', running: 'Working…', failed: 'This did not finish' },
   },
@@ -189,7 +189,7 @@ export const commonTranslations = defineTranslations({
       unavailable: 'Ta przeglądarka nie może wyświetlić mapy.',
       coordinates: 'Współrzędne',
       outsideMap: 'Mapa bazowa nie obejmuje tego położenia.',
-      coordinatesHint: 'Kliknij mapę, przeciągnij pinezkę lub wklej szerokość i długość.',
+      coordinatesHint: 'Kliknij mapę, przeciągnij pinezkę lub wklej je tutaj.',
     },
     job: {
       queued: 'Oczekiwanie na start…',

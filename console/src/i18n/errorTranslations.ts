@@ -36,7 +36,7 @@ export const errorTranslations = defineTranslations({
       unknown_asset: 'The file is no longer on the server. Upload it again.',
       invalid_phone: 'Enter a phone number, such as +48 12 345 67 89.',
       invalid_url: 'Enter a web address, such as www.example.org.',
-      position_required: 'Choose a position on the map, or paste its coordinates.',
+      position_required: 'Choose a position.',
       invalid_coordinates: 'Enter latitude and longitude, such as 52.2297, 21.0122.',
       outside_town: 'These coordinates lie outside the town.',
       swapped_coordinates:
@@ -81,7 +81,7 @@ export const errorTranslations = defineTranslations({
       unknown_asset: 'Tego pliku nie ma już na serwerze. Prześlij go ponownie.',
       invalid_phone: 'Podaj numer telefonu, np. +48 12 345 67 89.',
       invalid_url: 'Podaj adres strony, np. www.example.org.',
-      position_required: 'Wskaż położenie na mapie lub wklej współrzędne.',
+      position_required: 'Wskaż położenie.',
       invalid_coordinates: 'Podaj szerokość i długość geograficzną, np. 52.2297, 21.0122.',
       outside_town: 'Te współrzędne leżą poza miastem.',
       swapped_coordinates:

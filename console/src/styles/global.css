@@ -21,8 +21,10 @@ body {
   background: var(--color-page);
   color: var(--color-text);
   font:
-    15px/1.45 system-ui,
+    15px/1.45 -apple-system,
+    'Segoe UI',
     Roboto,
+    system-ui,
     sans-serif;
 }
 

@@ -47,6 +47,13 @@ textarea.control {
   field-sizing: content;
 }
 
+select.control {
+  padding-right: 40px;
+  appearance: none;
+  background: var(--color-card) url('../../assets/chevron-down.svg') no-repeat right 12px center /
+    18px;
+}
+
 .control[type='range'] {
   min-height: 28px;
   margin: 0;

@@ -1,6 +1,7 @@
-import type { Coordinates } from '@okolo/common/geo';
+import type { ApiSchemas } from '@okolo/common/api';
+import type { Bounds, Coordinates } from '@okolo/common/geo';
 import type { LucideIcon } from 'lucide-react';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -26,22 +27,40 @@ interface LocationFieldProps {
   renderOverlay?: (position: Coordinates) => ReactNode;
 }
 
+const PIN_VIEW_MARGIN_DEG = 0.001;
+const CENTER_VIEW_MARGIN_DEG = 0.004;
+
+function createBoundsAround({ lat, lon }: Coordinates, marginDeg: number): Bounds {
+  return {
+    west: lon - marginDeg,
+    south: lat - marginDeg,
+    east: lon + marginDeg,
+    north: lat + marginDeg,
+  };
+}
+
+function getInitialBounds(
+  position: Coordinates | null,
+  town?: ApiSchemas['TownSettings'],
+): Bounds | null {
+  if (position) {
+    return createBoundsAround(position, PIN_VIEW_MARGIN_DEG);
+  }
+  if (!town || town.centerLat === null || town.centerLon === null) {
+    return null;
+  }
+  return createBoundsAround({ lat: town.centerLat, lon: town.centerLon }, CENTER_VIEW_MARGIN_DEG);
+}
+
 /** Edits the form's `coordinates` text, which is typed, pasted or picked on the map. */
 export function LocationField({ pinIcon, pinColor, renderOverlay }: LocationFieldProps) {
   const { t } = useTranslation();
-  const townBounds = useTown().data?.bounds;
+  const town = useTown().data;
+  const townBounds = town?.bounds;
   const { setValue, trigger } = useFormContext<LocationValues>();
   const text = useWatch<LocationValues, 'coordinates'>({ name: 'coordinates' });
   const position = parseCoordinates(text);
   const errorCode = getCoordinatesErrorCode(text, townBounds);
-  const [initialBounds] = useState(
-    position && {
-      west: position.lon,
-      east: position.lon,
-      south: position.lat,
-      north: position.lat,
-    },
-  );
 
   function validateCoordinates(value: string): string | undefined {
     const code = getCoordinatesErrorCode(value, townBounds);
@@ -58,7 +77,7 @@ export function LocationField({ pinIcon, pinColor, renderOverlay }: LocationFiel
 
   return (
     <>
-      <MapView initialBounds={initialBounds}>
+      <MapView initialBounds={getInitialBounds(position, town)}>
         <PositionPicker visiblePosition={errorCode ? null : position} onPick={pickPosition} />
         {position && renderOverlay?.(position)}
         {position && (

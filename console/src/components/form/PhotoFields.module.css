@@ -36,12 +36,13 @@
 
 .singlePhoto {
   position: relative;
+  max-width: 400px;
 }
 
 .singlePhoto img {
   display: block;
   width: 100%;
-  height: 200px;
+  aspect-ratio: 16 / 10;
   border-radius: var(--radius-control);
   object-fit: cover;
 }
@@ -55,5 +56,6 @@
 }
 
 .singleZone {
-  height: 200px;
+  max-width: 400px;
+  aspect-ratio: 16 / 10;
 }

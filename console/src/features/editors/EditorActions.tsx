@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { Pencil, Send, UserCheck, UserX } from 'lucide-react';
+import { Ban, Pencil, Send, UserCheck } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
@@ -35,7 +35,7 @@ export function EditorActions({ editor }: { editor: Editor }) {
       />
       {editor.isActive ? (
         <IconButton
-          icon={UserX}
+          icon={Ban}
           label={t('actions.deactivate', { name })}
           onClick={() => setOpenDialog('deactivate')}
         />

@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Columns } from '../../components/common/Layout';
-import { FieldRow } from '../../components/form/Field';
 import { LanguageTabs } from '../../components/form/LanguageTabs';
 import { LocalizedField } from '../../components/form/LocalizedField';
 import { LocationField } from '../../components/form/LocationField';
@@ -93,10 +92,10 @@ function PlaceFields() {
           options={categories.map(({ id, name }) => ({ value: id, label: localize(name) }))}
         />
         <TextField name="addressText" label={t('fields.address')} />
-        <FieldRow>
-          <TextField name="phone" label={t('fields.phone')} type="tel" />
-          <TextField name="website" label={t('fields.website')} inputMode="url" />
-        </FieldRow>
+
+        <TextField name="phone" label={t('fields.phone')} type="tel" />
+        <TextField name="website" label={t('fields.website')} inputMode="url" />
+
         <ItemSelectField type={audioStopType} name="audioStopId" label={t('fields.audioStop')} />
       </Card>
     </Columns>

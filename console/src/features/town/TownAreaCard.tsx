@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Layout';
-import { FieldRow } from '../../components/form/Field';
 import { TextField } from '../../components/form/TextField';
 import { GeoJsonLayer, type SourcelessLayer } from '../../components/map/GeoJsonLayer';
 import { MapPin } from '../../components/map/MapPin';
@@ -48,6 +47,12 @@ function createOutline({ west, south, east, north }: Bounds): LineString {
   };
 }
 
+/** Keeps the corner pins clear of the map's controls. */
+function addMargin({ west, south, east, north }: Bounds): Bounds {
+  const marginDeg = (east - west) / 5;
+  return { west: west - marginDeg, south, east: east + marginDeg, north };
+}
+
 function validateCorner(text: string, values: TownValues): string | undefined {
   if (values.southWest.trim() === '' && values.northEast.trim() === '') {
     return undefined;
@@ -72,7 +77,7 @@ export function TownAreaCard({ savedBounds }: { savedBounds: Bounds | null }) {
   return (
     <Card title={t('area')}>
       {savedBounds ? (
-        <MapView height={340}>
+        <MapView height={340} initialBounds={addMargin(savedBounds)}>
           {bounds && (
             <GeoJsonLayer
               sourceId="town-outline"
@@ -104,10 +109,10 @@ export function TownAreaCard({ savedBounds }: { savedBounds: Bounds | null }) {
       ) : (
         <Banner>{t('areaUnknown')}</Banner>
       )}
-      <FieldRow>
-        <TextField name="southWest" label={t('fields.southWest')} rules={cornerRules} />
-        <TextField name="northEast" label={t('fields.northEast')} rules={cornerRules} />
-      </FieldRow>
+
+      <TextField name="southWest" label={t('fields.southWest')} rules={cornerRules} />
+      <TextField name="northEast" label={t('fields.northEast')} rules={cornerRules} />
+
       <TextField
         name="center"
         label={t('fields.center')}
