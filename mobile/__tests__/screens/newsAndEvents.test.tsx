@@ -87,7 +87,14 @@ describe('events', () => {
   ])('shows %s to %s in town time as %s', async (startAt, endAt, expectedPeriod) => {
     await openTab('events', { events: [createEvent({ startAt, endAt })] });
 
-    expect(await screen.findByText(`${expectedPeriod} · Market Square · Music`)).toBeVisible();
+    expect(await screen.findByText(`${expectedPeriod} · Music`)).toBeVisible();
+  });
+
+  it("shows an event's day and venue", async () => {
+    await openTab('events', { events: [saturday] });
+
+    const card = await screen.findByRole('button', { name: 'Fair' });
+    expect(card).toHaveTextContent(/19 Jun.*Market Square/);
   });
 
   it('offers all events when today has none', async () => {

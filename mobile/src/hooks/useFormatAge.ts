@@ -1,6 +1,6 @@
 import { DATE_LOCALES } from '@okolo/common/townTime';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '../context/SettingsContext';

@@ -2,18 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ContentView } from '../components/common/ContentView';
+import { RefreshWarning } from '../components/common/RefreshWarning';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { EventList } from '../components/events/EventList';
 import { NewsList } from '../components/events/NewsList';
-import { RefreshWarning } from '../components/events/RefreshWarning';
 import { useInstallation } from '../context/ContentContext';
 import { useRecords } from '../hooks/useContent';
 import { useFeedSync } from '../hooks/useFeedSync';
 import type { ScreenProps } from '../navigation/routes';
-import { FEED_TABLES } from '../offline/types';
 import { SPACING } from '../styles/theme';
+
+const TABS = ['news', 'events'] as const;
 
 export function NewsAndEventsScreen({ navigation, route }: ScreenProps<'NewsAndEvents'>) {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ export function NewsAndEventsScreen({ navigation, route }: ScreenProps<'NewsAndE
       <ScreenHeader title={t('events.title')} />
       <View style={styles.tabs}>
         <SegmentedControl
-          options={FEED_TABLES.map(value => ({ value, label: t(`events.tabs.${value}`) }))}
+          options={TABS.map(value => ({ value, label: t(`events.tabs.${value}`) }))}
           value={tab}
           onChange={value => navigation.setParams({ tab: value })}
         />

@@ -1,12 +1,12 @@
 import { CloudOff, Megaphone } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 
+import { CardList } from '../components/common/CardList';
+import { RefreshWarning } from '../components/common/RefreshWarning';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { Skeleton } from '../components/common/Skeleton';
 import { StateView } from '../components/common/StateView';
-import { CardList } from '../components/events/CardList';
-import { RefreshWarning } from '../components/events/RefreshWarning';
 import { NoticeCard } from '../components/notices/NoticeCard';
 import { useNotices } from '../hooks/useNotices';
 

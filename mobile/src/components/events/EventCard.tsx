@@ -96,15 +96,17 @@ export function EventCard({ event, nowMs }: EventCardProps) {
 function EventSummary({ event, nowMs }: EventCardProps) {
   const { t } = useTranslation();
   const { formatShortPeriod } = useScheduleLabels(nowMs);
-  const parts = [
-    formatShortPeriod(event),
-    event.venueText,
-    t(`events.categories.${event.category}`),
-  ];
   return (
-    <AppText variant="caption" color="mutedText">
-      {parts.filter(Boolean).join(' · ')}
-    </AppText>
+    <View>
+      <AppText variant="caption" color="mutedText">
+        {formatShortPeriod(event)} · {t(`events.categories.${event.category}`)}
+      </AppText>
+      {event.venueText ? (
+        <AppText variant="caption" color="mutedText" numberOfLines={2}>
+          {event.venueText}
+        </AppText>
+      ) : null}
+    </View>
   );
 }
 

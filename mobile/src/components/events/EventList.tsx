@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useTimeZone } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { EVENT_FILTERS, type EventFilter, hasEnded, selectEvents } from '../../utils/eventSchedule';
+import { CardList } from '../common/CardList';
 import { Chips } from '../common/Chips';
 import { StateView } from '../common/StateView';
-import { CardList } from './CardList';
 import { EventCard, FeaturedEventCard } from './EventCard';
 
 interface EventListProps {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../styles/theme';
+import { CardList } from '../common/CardList';
 import { StateView } from '../common/StateView';
 import { LatestNotice } from '../notices/LatestNotice';
-import { CardList } from './CardList';
 import { NewsCard } from './NewsCard';
 
 interface NewsListProps {

@@ -13,6 +13,7 @@ import { RADIUS, SPACING } from '../../styles/theme';
 import { formatDuration } from '../../utils/format';
 import { getItemPeriod, hasItemEnded } from '../../utils/plannerDays';
 import type { PlannerItem } from '../../utils/plannerItems';
+import { listReminderTriggers } from '../../utils/reminders';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -70,7 +71,9 @@ export function PlannerCard({ item, nowMs, onEditReminder }: PlannerCardProps) {
   const isEnded = isAvailable && hasItemEnded(item, nowMs);
   const isGreyed = isEnded || !isAvailable;
   const canRemind = isUpcoming(item, nowMs, useTimeZone());
-  const hasReminder = canRemind && item.reminder !== 'none' && permission === 'granted';
+  const hasReminder =
+    permission === 'granted' &&
+    listReminderTriggers([item]).some(trigger => trigger.timestampMs > nowMs);
 
   const openItem = {
     event: () => navigation.navigate('EventDetail', { eventId: refId }),

@@ -9,7 +9,7 @@ import { SPACING } from '../../styles/theme';
 import { groupItemsByDay } from '../../utils/plannerDays';
 import type { PlannerItem } from '../../utils/plannerItems';
 import { AppText } from '../common/AppText';
-import { CardList } from '../events/CardList';
+import { CardList } from '../common/CardList';
 import { PlannerCard } from './PlannerCard';
 import { ReminderSheet } from './ReminderSheet';
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNetworkState } from '../../context/NetworkContext';
 import { SPACING } from '../../styles/theme';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Icon } from '../common/Icon';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
 
 interface RefreshWarningProps {
   isRefreshFailed: boolean;
