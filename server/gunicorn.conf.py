@@ -9,3 +9,4 @@ workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 worker_class = "gthread"
 threads = 32
 graceful_timeout = 10
+control_socket_disable = True

@@ -14,7 +14,7 @@ from okolo.config import REDIS_TIMEOUT_SEC, load_config
 from okolo.errors import register_error_handlers
 from okolo.extensions import AppContextTask, celery, db, limiter, mail, migrate, socketio
 from okolo.media.assets import create_storage
-from okolo.response_cache import register_commit_listeners
+from okolo.response_cache import configure_response_cache
 from okolo.security import configure_security
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
@@ -35,7 +35,6 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     app.config.update(load_config(environment))
 
     db.init_app(app)
-    register_commit_listeners()
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     mail.init_app(app)
     limiter.init_app(app)
@@ -46,6 +45,7 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     create_api(app)
     register_error_handlers(app)
     configure_security(app)
+    configure_response_cache(app)
     app.cli.add_command(create_admin)
 
     if proxy_count := app.config["TRUSTED_PROXY_COUNT"]:

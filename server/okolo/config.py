@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from typing import Any
+from urllib.parse import urlsplit
 
 from sqlalchemy import make_url
 
@@ -65,7 +66,9 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "MAIL_USE_TLS": settings.get("MAIL_USE_TLS", "").lower() in {"1", "true", "yes"},
         "MAIL_USERNAME": settings.get("MAIL_USERNAME"),
         "MAIL_PASSWORD": settings.get("MAIL_PASSWORD"),
-        "MAIL_DEFAULT_SENDER": settings.get("MAIL_DEFAULT_SENDER"),
+        "MAIL_DEFAULT_SENDER": settings.get(
+            "MAIL_DEFAULT_SENDER", f"okolo@{urlsplit(public_url).hostname}"
+        ),
         "WEATHER_API_URL": settings.get("WEATHER_API_URL"),
         "WEATHER_ATTRIBUTION": settings.get("WEATHER_ATTRIBUTION", ""),
         **_load_push_config(settings),

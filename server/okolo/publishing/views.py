@@ -16,7 +16,7 @@ from okolo.publishing.dashboard import read_dashboard
 from okolo.publishing.payloads import Payload, read_feed
 from okolo.publishing.queries import find_latest_version, select_versions
 from okolo.publishing.schemas import ContentVersionSchema, FeedSchema
-from okolo.response_cache import create_cached_response
+from okolo.response_cache import serve_cached_json
 
 blueprint = Blueprint("publishing", __name__, description="Packages, versions and the feed.")
 
@@ -27,7 +27,7 @@ blueprint = Blueprint("publishing", __name__, description="Packages, versions an
 @blueprint.alt_response(304, "NOT_MODIFIED")
 def get_latest_version() -> Response:
     """Read the latest version. Before the first publish the answer is 404 `nothing_published`."""
-    return create_cached_response("latest_version", _read_latest_version)
+    return serve_cached_json(_read_latest_version)
 
 
 @blueprint.get("/feed")
@@ -36,7 +36,7 @@ def get_latest_version() -> Response:
 @blueprint.alt_response(304, "NOT_MODIFIED")
 def get_feed() -> Response:
     """Read the news and events that a package would hold now."""
-    return create_cached_response("feed", read_feed, etag_ignores={"generatedAt"})
+    return serve_cached_json(read_feed, etag_ignores={"generatedAt"})
 
 
 @blueprint.post("/publish")

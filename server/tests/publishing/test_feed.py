@@ -1,8 +1,10 @@
 from datetime import timedelta
 
-from sqlalchemy import text, update
+from sqlalchemy import update
+from sqlalchemy.orm import Session
 
 from okolo import response_cache
+from okolo.commit_listener import announce_commit
 from okolo.content.models import NewsItem
 from okolo.database import Status, get_current_time
 from okolo.extensions import db
@@ -78,9 +80,9 @@ def test_commit_in_another_process_empties_the_cache(client, monkeypatch):
     create_news_item(status=Status.DRAFT)
     client.get("/feed")
 
-    with db.engine.begin() as connection:
-        connection.execute(update(NewsItem).values(status=Status.PUBLISHED))
-        connection.execute(text(f"NOTIFY {response_cache.CHANNEL}"))
+    with Session(db.engine) as other_session, other_session.begin():
+        other_session.execute(update(NewsItem).values(status=Status.PUBLISHED))
+        announce_commit(other_session)
 
     assert wait_until(lambda: client.get("/feed").json["news"])
 
@@ -90,3 +92,9 @@ def test_scheduled_news_appears_without_a_commit(client, monkeypatch):
     create_news_item(published_at=get_current_time() + timedelta(seconds=0.3))
 
     assert wait_until(lambda: client.get("/feed").json["news"])
+
+
+def test_cached_response_has_the_same_headers(client):
+    first_response, second_response = client.get("/feed"), client.get("/feed")
+
+    assert dict(second_response.headers) == dict(first_response.headers)

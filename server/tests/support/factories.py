@@ -18,6 +18,7 @@ from okolo.media.assets import create_temporary_directory, store_asset
 from okolo.media.models import Asset, AssetKind
 from okolo.records import assign_attributes
 from okolo.trails.models import Trail, TrailNode, TrailSegment
+from okolo.weather.models import ConditionCode, WeatherSnapshot
 
 BOUNDS = {"west": 15.3, "south": 50.85, "east": 15.45, "north": 50.95}
 POSITION = {"lat": 50.9, "lon": 15.35}
@@ -145,3 +146,15 @@ def create_trail(segments: list[TrailSegment] | None = None, **overrides) -> Tra
         "start_node_id": segments[0].from_node_id,
     }
     return save(Trail(status=Status.PUBLISHED), defaults, overrides)
+
+
+def create_weather_snapshot(**overrides) -> WeatherSnapshot:
+    day = {"date": "2027-05-01", "min_c": 4, "max_c": 15, "condition_code": "clear"}
+    defaults = {
+        "fetched_at": get_current_time(),
+        "temp_c": 12,
+        "condition_code": ConditionCode.CLEAR,
+        "wind_kmh": 8,
+        "forecast": [day] * 3,
+    }
+    return save(WeatherSnapshot(), defaults, overrides)
