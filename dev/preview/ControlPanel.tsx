@@ -39,8 +39,7 @@ function ControlPanel() {
             value={String(simulator.getState()[name])}
             onChange={event => {
               simulator.setState({ [name]: event.target.value });
-              // The app reads permissions when it returns to the foreground.
-              phoneFrame.contentDocument?.dispatchEvent(new Event('visibilitychange'));
+              simulator.resumeApp();
               refresh();
             }}
           >

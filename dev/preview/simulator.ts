@@ -33,6 +33,15 @@ declare global {
   }
 }
 
+/** Sends the app to the background and back, which is when it reads permissions and notices. */
+function resumeApp(): void {
+  for (const value of ['hidden', 'visible']) {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }
+  Reflect.deleteProperty(document, 'visibilityState');
+}
+
 /** The simulated phone that the control panel and Playwright drive. Its state survives a reload. */
 export function createSimulator() {
   const network = createFakeNetwork((input, init) => fetch(input, init));
@@ -86,5 +95,6 @@ export function createSimulator() {
     qrCodes: createEmitter<string>(),
     getState: () => state,
     setState,
+    resumeApp,
   };
 }

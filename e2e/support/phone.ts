@@ -23,7 +23,7 @@ export async function openPhone(
 export async function setDeviceState(phone: Page, change: Partial<DeviceState>): Promise<void> {
   await phone.evaluate(state => {
     window.simulator.setState(state);
-    document.dispatchEvent(new Event('visibilitychange'));
+    window.simulator.resumeApp();
   }, change);
 }
 
