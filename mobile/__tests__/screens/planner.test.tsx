@@ -1,11 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createContentStore } from '../../src/offline/contentStore';
 import { resumeApp } from '../support/appState';
 import { resetClock, setClock } from '../support/clock';
 import { createEvent, createNewsItem } from '../support/factories';
 import { createInstalledPhone, type Phone } from '../support/phone';
-import { launchApp, navigateTo, pressButton, pressTab, renderApp } from '../support/renderApp';
+import {
+  launchApp,
+  navigateTo,
+  pressButton,
+  pressTab,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
 import { serveFeed } from '../support/residentRoutes';
 import {
   createPhoneWithSavedEvent,
@@ -149,10 +155,13 @@ describe('a saved event', () => {
   });
 
   it('stays available with its reminder after the offline data is deleted', async () => {
-    const phone = await createPhoneWithSavedEvent(concert, '1h');
-    await createContentStore(phone.services).deleteContent();
+    const phone = await launchApp(await createPhoneWithSavedEvent(concert, '1h'));
+    await navigateTo('Settings');
+    await pressButton('Delete offline data');
+    await pressButton('Delete');
+    await screen.findByText('The offline data is deleted.');
 
-    await launchApp(phone);
+    await restartApp(phone);
     await pressButton('Later');
     await pressTab('Planner');
 
