@@ -72,6 +72,7 @@ for (const { name: variant, language, options } of PHONE_VARIANTS) {
     await waitForMaps(phone);
     await save('map-located');
 
+    await setDeviceState(phone, { notifications: 'granted' });
     await phone.reload();
     await openTab(phone, tabs.Map);
     await waitForMaps(phone);

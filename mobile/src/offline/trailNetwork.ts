@@ -13,7 +13,7 @@ export type TrailNode = ContentRecord<'trailNodes'>;
 /** A Trail with its geometry. It can be walked as it is. */
 export type MappedTrail = ContentRecord<'trails'> & TrailGeometry & Course;
 
-export type TripCourse = TrailGeometry & Course;
+type TripCourse = TrailGeometry & Course;
 
 export interface TrailNetwork {
   trails: MappedTrail[];
@@ -29,6 +29,11 @@ function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item
 
 function selectByIds<Item>(itemsById: Map<string, Item>, ids: string[]): Item[] {
   return ids.flatMap(id => itemsById.get(id) ?? []);
+}
+
+/** A trail without elevations has a gain of 0 unless an editor entered one. */
+export function isGainKnown(trail: MappedTrail): boolean {
+  return trail.elevationsM !== null || trail.elevationGainM > 0;
 }
 
 /** Leaves out a trail whose segments do not form a chain. */

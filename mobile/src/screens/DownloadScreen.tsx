@@ -43,7 +43,11 @@ function DownloadStatus() {
   const { isOnline, isCellular } = useNetworkState();
   const { data: version, isFetching, isError } = useLatestVersion();
   const installState = useInstallState();
+  const getErrorMessage = useInstallErrorMessage();
 
+  if (installState.status === 'failed') {
+    return <FailureBanner message={getErrorMessage(installState.error)} />;
+  }
   if (version && installState.status === 'running') {
     return <DownloadContents version={version} progress={installState.progress} />;
   }
@@ -77,14 +81,7 @@ function DownloadStatus() {
     );
   }
   if (isError) {
-    return (
-      <Banner
-        icon={TriangleAlert}
-        tone="danger"
-        title={t('download.failed')}
-        message={t('download.error.network')}
-      />
-    );
+    return <FailureBanner message={t('download.error.network')} />;
   }
   return (
     <Banner
@@ -95,13 +92,19 @@ function DownloadStatus() {
   );
 }
 
+function FailureBanner({ message }: { message: string }) {
+  const { t } = useTranslation();
+  return (
+    <Banner icon={TriangleAlert} tone="danger" title={t('download.failed')} message={message} />
+  );
+}
+
 function DownloadActions() {
   const { t } = useTranslation();
   const { isOnline } = useNetworkState();
   const { data: version, isFetching, refetch } = useLatestVersion();
   const installState = useInstallState();
   const { installLatestVersion, cancelInstall } = useInstallActions();
-  const getErrorMessage = useInstallErrorMessage();
 
   function postponeDownload() {
     cancelInstall();
@@ -120,14 +123,6 @@ function DownloadActions() {
   const needsVersion = !version && !isFetching;
   return (
     <>
-      {hasFailed && (
-        <Banner
-          icon={TriangleAlert}
-          tone="danger"
-          title={t('download.failed')}
-          message={getErrorMessage(installState.error)}
-        />
-      )}
       <Button
         label={hasFailed || (isOnline && needsVersion) ? t('common.retry') : t('download.start')}
         isDisabled={(!isOnline && !hasFailed) || (!version && isFetching)}

@@ -16,6 +16,7 @@ import { PhotoGallery } from '../components/places/PhotoGallery';
 import { PlaceActions } from '../components/places/PlaceActions';
 import { useRecord } from '../hooks/useContent';
 import { useFormatters } from '../hooks/useFormatters';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { openTab } from '../navigation/navigationRef';
 import type { ScreenProps } from '../navigation/routes';
 import type { Place } from '../offline/types';
@@ -47,13 +48,14 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>) {
 
 function PlaceDetails({ place }: { place: Place }) {
   const { localize } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   const description = localize(place.description);
   return (
     <CoverScrollView>
       <PhotoGallery place={place} />
       <CoverPanel>
         <View>
-          <AppText variant="title">{localize(place.name)}</AppText>
+          <AppText variant={isNarrow ? 'heading' : 'title'}>{localize(place.name)}</AppText>
           <View style={styles.summary}>
             <CategoryLabel category={place.categoryId} />
             <DistanceAway place={place} />

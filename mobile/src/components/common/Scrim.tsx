@@ -14,7 +14,8 @@ export function Scrim({ height }: { height: number }) {
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
             <Stop offset={0} stopColor={colors.background} stopOpacity={0.65} />
-            <Stop offset={0.5} stopColor={colors.background} stopOpacity={0.55} />
+            <Stop offset={0.5} stopColor={colors.background} stopOpacity={0.5} />
+            <Stop offset={0.8} stopColor={colors.background} stopOpacity={0.12} />
             <Stop offset={1} stopColor={colors.background} stopOpacity={0} />
           </LinearGradient>
         </Defs>

@@ -104,6 +104,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,

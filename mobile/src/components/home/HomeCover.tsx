@@ -14,7 +14,7 @@ import { Picture } from '../common/Picture';
 import { Scrim } from '../common/Scrim';
 
 const HEIGHT_SHARE = 0.34;
-const SCRIM_HEIGHT = 110;
+const SCRIM_HEIGHT = 130;
 
 export function HomeCover() {
   const { t } = useTranslation();

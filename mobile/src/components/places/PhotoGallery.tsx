@@ -12,6 +12,7 @@ import { useCategoryStyle } from './categoryStyle';
 
 const HEIGHT_SHARE = 0.38;
 const ICON_SIZE = 64;
+const SCRIM_FADE_HEIGHT = 56;
 
 /** Pages through a place's photos, or shows its category icon if it has none. */
 export function PhotoGallery({ place }: { place: Place }) {
@@ -47,7 +48,7 @@ export function PhotoGallery({ place }: { place: Place }) {
           />
         )}
       />
-      <Scrim height={insets.top + SPACING.lg} />
+      <Scrim height={insets.top + SCRIM_FADE_HEIGHT} />
       {total > 1 && (
         <View aria-hidden style={styles.counter}>
           <AppText variant="small" color="onInverseSurface">

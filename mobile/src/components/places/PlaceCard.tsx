@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../context/SettingsContext';
 import { useRecord } from '../../hooks/useContent';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Place } from '../../offline/types';
 import { RADIUS, SPACING } from '../../styles/theme';
@@ -26,6 +27,7 @@ interface PlaceCardProps {
 export const PlaceCard = memo(function PlaceCard({ place, variant }: PlaceCardProps) {
   const navigation = useAppNavigation();
   const { localize } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card
       variant={variant}
@@ -40,9 +42,10 @@ export const PlaceCard = memo(function PlaceCard({ place, variant }: PlaceCardPr
         <View style={styles.details}>
           <CategoryLabel category={place.categoryId} />
           {place.audioStopId && <AudioLength audioStopId={place.audioStopId} />}
+          {isNarrow && <DistanceText target={place} />}
         </View>
       </View>
-      <DistanceText target={place} />
+      {!isNarrow && <DistanceText target={place} />}
     </Card>
   );
 });
@@ -80,6 +83,6 @@ const styles = StyleSheet.create({
   },
   picture: { width: 76, height: 76, borderRadius: RADIUS.picture },
   text: { flex: 1, gap: 2 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   audio: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });
