@@ -1,7 +1,7 @@
 import uuid
 from typing import Any
 
-from flask import Response, request
+from flask import Response
 from flask_smorest import Blueprint
 from sqlalchemy.orm import joinedload
 
@@ -28,7 +28,7 @@ from okolo.push.schemas import (
     PushNoticePageSchema,
     PushNoticeSchema,
 )
-from okolo.response_cache import create_cached_response
+from okolo.response_cache import serve_cached_json
 
 # Generous, because a whole crowd can share one address on the town's Wi-Fi.
 DEVICE_RATE_LIMIT = "120/minute"
@@ -57,16 +57,14 @@ def delete_device(values: dict[str, str]) -> None:
 
 @blueprint.get("/notices")
 @allow_anonymous
-@blueprint.doc(parameters=[{"in": "query", "schema": NoticeQuerySchema}])
+@blueprint.arguments(NoticeQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, NoticeListSchema)
-def list_notices() -> Response:
+def list_notices(after: int) -> Response:
     """List the newest 50 notices, newest first."""
-    # The query is parsed only on a cache miss, which keeps this polled route fast.
-    return create_cached_response(f"notices:{request.args.get('after')!r}", _build_notice_list)
+    return serve_cached_json(lambda: _build_notice_list(after))
 
 
-def _build_notice_list() -> dict[str, Any]:
-    after = NoticeQuerySchema().load(request.args)["after"]
+def _build_notice_list(after: int) -> dict[str, Any]:
     notices = list_recent_notices()
     payload: dict[str, Any] = NoticeListSchema().dump(
         {

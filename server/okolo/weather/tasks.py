@@ -14,12 +14,12 @@ from okolo.weather.snapshots import find_snapshot, replace_snapshot
 
 REFRESH_AGE = timedelta(minutes=15)
 # Shorter than REFRESH_AGE, so that a new town or a recovered source waits a minute at most.
-CHECK_INTERVAL = timedelta(minutes=1)
+CHECK_INTERVAL_SEC = 60
 
 logger = logging.getLogger(__name__)
 
 
-@celery.task(time_limit=CHECK_INTERVAL.seconds)
+@celery.task(time_limit=CHECK_INTERVAL_SEC)
 def refresh_weather() -> None:
     """Replace a snapshot older than REFRESH_AGE. A failing source leaves it as it is."""
     api_url, town = current_app.config["WEATHER_API_URL"], get_town()
@@ -42,4 +42,4 @@ def enqueue_first_refresh(**_signal: Any) -> None:
     refresh_weather.delay()
 
 
-celery.add_periodic_task(CHECK_INTERVAL, refresh_weather.s(), expires=CHECK_INTERVAL.seconds)
+celery.add_periodic_task(CHECK_INTERVAL_SEC, refresh_weather.s(), expires=CHECK_INTERVAL_SEC)

@@ -5,7 +5,7 @@ from flask_smorest import Blueprint
 
 from okolo.auth.access import allow_anonymous
 from okolo.errors import ApiError
-from okolo.response_cache import create_cached_response
+from okolo.response_cache import serve_cached_json
 from okolo.schemas import ApiErrorSchema
 from okolo.weather.schemas import WeatherSnapshotSchema
 from okolo.weather.snapshots import find_snapshot
@@ -19,7 +19,7 @@ blueprint = Blueprint("weather", __name__, description="The weather forecast.")
 @blueprint.alt_response(503, schema=ApiErrorSchema, description="`weather_unavailable`")
 def get_weather() -> Response:
     """Return the last good snapshot, however old. Clients judge its age by `fetchedAt`."""
-    return create_cached_response("weather", _build_weather)
+    return serve_cached_json(_build_weather)
 
 
 def _build_weather() -> dict[str, Any]:

@@ -2,6 +2,7 @@
 
 import uuid
 from datetime import UTC, timedelta
+from itertools import zip_longest
 
 import icalendar
 from feedgen.feed import FeedGenerator
@@ -94,10 +95,9 @@ def create_news_feed(language: str) -> bytes:
 def create_trail_gpx(trail: Trail, language: str) -> str:
     """Return the trail as one track in walking order, with its published stops as waypoints."""
     polyline = load_trail_polyline(trail)
-    elevations_m = polyline.elevations_m or [None] * len(polyline.geometry)
     points = [
         GPXTrackPoint(lat, lon, elevation_m)
-        for (lat, lon), elevation_m in zip(polyline.geometry, elevations_m, strict=True)
+        for (lat, lon), elevation_m in zip_longest(polyline.geometry, polyline.elevations_m or [])
     ]
     track = GPXTrack(
         resolve_localized(trail.name, language), resolve_localized(trail.description, language)

@@ -1,12 +1,11 @@
 """The page that a plaque's QR code opens."""
 
 import uuid
-from datetime import datetime
 from typing import Any
 from urllib.parse import urlsplit
 from zoneinfo import ZoneInfo
 
-from babel.dates import format_date, format_time
+from babel.dates import format_date, format_interval, format_time
 from flask import Response, render_template, request
 
 from okolo.content.models import Event, Place
@@ -23,12 +22,21 @@ NEARBY_PLACE_COUNT = 4
 LOCALES = {"pl": "pl_PL", "de": "de_DE", "en": "en_GB", "cs": "cs_CZ"}
 
 
-def render_place_page(place_id: uuid.UUID) -> Response:
+def render_place_page(place_id: str) -> Response:
     language = _select_language()
-    place = db.session.scalar(select_published_places().filter_by(id=place_id))
+    place = _find_published_place(place_id)
     if place is None:
         return _render_page("not_found.html", 404, language, {})
     return _render_page("place.html", 200, language, _create_place_context(place, language))
+
+
+def _find_published_place(place_id: str) -> Place | None:
+    """Treat a mistyped `place_id` as a missing place, so that a visitor gets a page, not JSON."""
+    try:
+        parsed_id = uuid.UUID(place_id)
+    except ValueError:
+        return None
+    return db.session.scalar(select_published_places().filter_by(id=parsed_id))
 
 
 def _select_language() -> str:
@@ -63,14 +71,10 @@ def _format_period(event: Event, language: str) -> str:
     """Format the event's start and end in town time, naming the day once if they share it."""
     time_zone, locale = ZoneInfo(get_town().time_zone), LOCALES[language]
     start, end = event.start_at.astimezone(time_zone), event.end_at.astimezone(time_zone)
-
-    def format_day(moment: datetime) -> str:
-        return format_date(moment, "long", locale)
-
     if start.date() != end.date():
-        return f"{format_day(start)} – {format_day(end)}"
+        return format_interval(start.date(), end.date(), "yMMMd", locale=locale)
     start_time, end_time = (format_time(item, "short", time_zone, locale) for item in (start, end))
-    return f"{format_day(start)}, {start_time}–{end_time}"
+    return f"{format_date(start, 'long', locale)}, {start_time}–{end_time}"
 
 
 def _render_page(template: str, status: int, language: str, context: dict[str, Any]) -> Response:

@@ -22,11 +22,11 @@ blueprint = Blueprint(
 )
 
 
-@blueprint.get("/p/<uuid:place_id>")
+@blueprint.get("/p/<place_id>")
 @allow_anonymous
 @blueprint.response(200, HTML_SCHEMA, content_type="text/html")
 @blueprint.alt_response(404, schema=HTML_SCHEMA, content_type="text/html")
-def get_place_page(place_id: uuid.UUID) -> Response:
+def get_place_page(place_id: str) -> Response:
     """Render a published place in the language of `?lang=` or Accept-Language."""
     return add_validator(render_place_page(place_id))
 

@@ -71,6 +71,14 @@ def test_event_is_shown_in_town_time(client):
     assert "18 June 2099, 19:00–21:00" in get_page(client, place, "?lang=en").text_content()
 
 
+def test_event_of_several_days_shows_its_date_range(client):
+    place = create_place()
+    start_at, end_at = datetime(2099, 6, 18, 8, tzinfo=UTC), datetime(2099, 6, 20, 8, tzinfo=UTC)
+    create_event(place_id=place.id, start_at=start_at, end_at=end_at)
+
+    assert "18.–20. Juni 2099" in get_page(client, place, "?lang=de").text_content()
+
+
 def test_nearby_places_are_published_and_nearest_first(client):
     place = create_place(lat=50.9)
     create_place(name={"pl": "Far"}, lat=50.92)
@@ -99,6 +107,12 @@ def test_draft_gets_the_not_found_page(client):
     response = client.get(f"/p/{draft.id}?lang=en")
 
     assert (response.status_code, "Place not found" in response.text) == (404, True)
+
+
+def test_mistyped_address_gets_the_not_found_page(client):
+    response = client.get("/p/not-an-id")
+
+    assert (response.status_code, response.mimetype) == (404, "text/html")
 
 
 def test_policy_allows_media_from_the_cdn(app, client, monkeypatch):

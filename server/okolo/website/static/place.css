@@ -186,6 +186,11 @@ dt {
   gap: 16px 12px;
 }
 
+.nearby strong {
+  font-size: 0.875rem;
+  hyphens: auto;
+}
+
 .nearby .thumbnail {
   width: 100%;
   margin-bottom: 8px;

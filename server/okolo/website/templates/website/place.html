@@ -28,7 +28,7 @@
 
 <article>
   <h1>{{ place.name }}</h1>
-  <p class="category {{ place.category }}">
+  <p class="category">
     {{ render_icon(place.category) }}{{ category_names[place.category] }}
   </p>
 
