@@ -31,7 +31,14 @@ def generate_recordings() -> None:
         wave_path = Path(temporary_directory) / "speech.wav"
         for key, stop in read_toml("content/audio-stops.toml").items():
             for language, text in stop["transcript"].items():
-                options = ["-v", VOICES[language], "-s", str(WORDS_PER_MINUTE), "-w", wave_path]
+                options = [
+                    "-v",
+                    VOICES[language],
+                    "-s",
+                    str(WORDS_PER_MINUTE),
+                    "-w",
+                    str(wave_path),
+                ]
                 subprocess.run(["espeak-ng", *options, text], check=True)
                 encode_aac(wave_path, RECORDING_DIRECTORY / f"{key}.{language}.m4a")
 

@@ -34,7 +34,7 @@ def create_name_tags(name: dict[str, str]) -> Tags:
 def add_landscape(extract: ExtractBuilder, ways: Record, areas: Record) -> Geometry:
     """Add water, rail, land cover and labels. Return the area that they occupy."""
     river = create_curve(ways["river"]["points"])
-    riverbank = river.buffer(RIVER_HALF_WIDTH_M, cap_style="flat")
+    [riverbank] = shapely.get_parts(river.buffer(RIVER_HALF_WIDTH_M, cap_style="flat"))
     railway = create_curve(ways["railway"]["points"])
     extract.add_way(river, {"waterway": "river", "name": ways["river"]["name"]})
     extract.add_area(riverbank, {"natural": "water", "water": "river"})
@@ -101,6 +101,11 @@ def add_streets_and_routes(
         extract.add_relation(
             list(dict.fromkeys(member_ids)), tags | create_name_tags(trail["name"])
         )
+    # Real extracts have routes with no name, which an import has to skip.
+    unnamed_route = find_route(streets, positions["castle-gate"], positions["spa-park"])
+    extract.add_relation(
+        [way_ids[street.line] for street in unnamed_route], {"type": "route", "route": "hiking"}
+    )
     return list(segments.values())
 
 

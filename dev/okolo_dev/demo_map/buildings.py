@@ -10,7 +10,7 @@ from shapely import Geometry, LineString, Point, Polygon, affinity
 from okolo_dev.demo_map.streets import Street
 
 OLD_TOWN = Point(0, 0).buffer(275)
-STREET_CLEARANCE_M = 5
+STREET_CLEARANCE_M = 5.0
 
 
 def create_footprint(center: Point, width_m: float, depth_m: float, angle_deg: float) -> Polygon:

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 import numpy as np
 from shapely import LineString, Polygon
 
-Position = tuple[float, float]
+Position = tuple[float, ...]
 ControlPoints = Sequence[Sequence[float]]
 
 VERTEX_SPACING_M = 22

@@ -60,7 +60,7 @@ def find_route(streets: list[Street], start: Sequence[float], end: Sequence[floa
 
 def join_route(route: list[Street], start: Sequence[float]) -> list[Position]:
     """Return the vertices of `route` in walking order from `start`."""
-    vertices = [(start[0], start[1])]
+    vertices = [tuple(start)]
     for street in route:
         line = street.line if street.line.coords[0] == vertices[-1] else street.line.reverse()
         vertices.extend(line.coords[1:])

@@ -1,0 +1,1 @@
+"""Development tooling. The server never imports it."""
