@@ -121,7 +121,3 @@ def _create_entry(payload: dict[str, Any], etag_ignores: Collection[str]) -> Cac
     tagged_payload = {key: value for key, value in payload.items() if key not in etag_ignores}
     digest = hashlib.sha256(encode_json(tagged_payload)).hexdigest()
     return CacheEntry(encode_json(payload), f'"{digest}"', time.monotonic() + MAX_AGE_SEC)
-
-
-def create_cached_response(_key: str, build_payload: Callable[[], dict[str, Any]]) -> Response:
-    return serve_cached_json(build_payload)
