@@ -15,6 +15,8 @@ export function NativeMapView({ ref, ...props }: MapViewProps) {
   const isLoadedRef = useRef(false);
   const pendingTargetRef = useRef<CameraTarget>(null);
   const [initialCamera] = useState(props.initialCamera);
+  // Map would serialize an object again on every GPS fix.
+  const serializedStyle = useMemo(() => JSON.stringify(props.mapStyle), [props.mapStyle]);
   const imageEntries = useMemo(
     () => Object.fromEntries(Object.entries(images).map(([name, source]) => [name, { source }])),
     [images],
@@ -42,7 +44,7 @@ export function NativeMapView({ ref, ...props }: MapViewProps) {
   return (
     <Map
       style={StyleSheet.absoluteFill}
-      mapStyle={props.mapStyle}
+      mapStyle={serializedStyle}
       accessibilityLabel={props.accessibilityLabel}
       // A SurfaceView ignores rounded corners and screen transitions.
       androidView="texture"
