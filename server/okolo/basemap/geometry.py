@@ -93,4 +93,4 @@ def assemble_sea(coastlines: GeometryArray, bounds: BoundingBox) -> GeometryArra
         and not shapely.contains_xy(face, midpoints - right_offsets).any()
         for face in faces
     ]
-    return np.compress(is_sea, faces)
+    return np.compress(np.array(is_sea, dtype=bool), faces)
