@@ -92,6 +92,18 @@ test.describe('the network editor', () => {
     expect((await api.findItem<Trail>('/trails')).segmentIds).toHaveLength(2);
   });
 
+  test('asks before another tool discards a typed name', async ({ page, stack }) => {
+    await createSegmentRow(1);
+    await signIn(page, stack, 'editor', '/trail-network');
+    await pressButton(page, /^Junction 1/);
+    await getTextbox(page, 'Name').fill('Bród');
+
+    await getButton(page, 'Draw segment').click();
+    await getButton(page, 'Keep editing').click();
+
+    await expect(getTextbox(page, 'Name')).toHaveValue('Bród');
+  });
+
   test('moves a junction with its segments', async ({ page, stack }) => {
     await createSegmentRow(2);
     await signIn(page, stack, 'editor', '/trail-network');

@@ -80,7 +80,8 @@ def _parse_document(content: bytes) -> etree._Element:
         root = etree.fromstring(content.lstrip(), parser)
     except etree.XMLSyntaxError as error:
         message = f"The file is not well-formed XML: {error.msg}."
-        code = "gpx_invalid_encoding" if error.code in ENCODING_ERROR_CODES else "gpx_invalid_xml"
+        parser_code = error.code  # type: ignore[attr-defined]  # lxml-stubs omits it.
+        code = "gpx_invalid_encoding" if parser_code in ENCODING_ERROR_CODES else "gpx_invalid_xml"
         raise GpxError(code, message, line=error.lineno or 1) from error
     root_name = root.tag.rpartition("}")[2]
     if root_name != "gpx":

@@ -36,7 +36,7 @@ def measure_chain(steps: Sequence[Step], elevation_gain_m: int | None = None) ->
     if elevation_gain_m is None:
         elevation_gain_m = round(_compute_chain_gain_m(steps))
     return Measurement(
-        length_km=round(length_m / 1000, 2),
+        length_km=length_m / 1000,
         duration_min=estimate_duration_min(length_m, elevation_gain_m),
         elevation_gain_m=elevation_gain_m,
         has_elevations=bool(steps) and all(step.polyline.elevations_m for step in steps),

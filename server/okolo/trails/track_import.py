@@ -26,7 +26,7 @@ from okolo.trails.network import (
 )
 from okolo.trails.polyline import Polyline
 
-DEFAULT_COLOUR = "#d32f2f"
+DEFAULT_COLOUR = "#dc2626"
 
 
 @dataclass(frozen=True)

@@ -5,7 +5,7 @@ import type { ContentType } from '../content/contentType';
 
 export type Trail = ApiSchemas['EditableTrail'];
 
-export const DEFAULT_TRAIL_COLOUR = '#d32f2f';
+export const DEFAULT_TRAIL_COLOUR = '#dc2626';
 
 export const trailType: ContentType<Trail> = {
   ...CONTENT_KINDS.trail,

@@ -8,9 +8,9 @@ import type { TrailValues } from './trailValues';
 
 const WAYMARK_COLOURS = [
   { name: 'red', value: DEFAULT_TRAIL_COLOUR },
-  { name: 'blue', value: '#1d63d8' },
-  { name: 'green', value: '#15803d' },
-  { name: 'yellow', value: '#e0a800' },
+  { name: 'blue', value: '#2563eb' },
+  { name: 'green', value: '#16a34a' },
+  { name: 'yellow', value: '#eab308' },
   { name: 'black', value: '#1f2937' },
 ] as const;
 

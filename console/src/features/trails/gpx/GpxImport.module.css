@@ -3,7 +3,8 @@ label.largeZone {
 }
 
 label.compactZone {
-  flex-flow: row wrap;
+  grid-auto-flow: column;
+  align-items: center;
   gap: 4px 12px;
   min-height: 52px;
   padding-block: 8px;

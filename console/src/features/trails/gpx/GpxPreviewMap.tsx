@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MapView } from '../../../components/map/MapView';
 import { getBounds } from '../geometry';
-import { MAP_COLORS } from '../map/layers';
 import { MapLegend } from '../map/MapLegend';
 import { TrailLayers } from '../map/TrailLayers';
+import { useMapTheme } from '../map/useMapTheme';
 import { ViewportFocus } from '../map/ViewportFocus';
 import type { TrailNetwork } from '../trailNetwork';
 import { DEFAULT_TRAIL_COLOUR } from '../trailType';
@@ -18,12 +18,13 @@ interface GpxPreviewMapProps {
 
 export function GpxPreviewMap({ network, preview }: GpxPreviewMapProps) {
   const { t } = useTranslation('trails');
+  const { colors } = useMapTheme();
   const courseLines = useMemo(
     () => [
-      ...preview.sharedGeometries.map(geometry => ({ geometry, color: MAP_COLORS.network })),
+      ...preview.sharedGeometries.map(geometry => ({ geometry, color: colors.network })),
       ...preview.newGeometries.map(geometry => ({ geometry, color: DEFAULT_TRAIL_COLOUR })),
     ],
-    [preview],
+    [preview, colors],
   );
   const markers = useMemo(
     () =>
@@ -41,8 +42,8 @@ export function GpxPreviewMap({ network, preview }: GpxPreviewMapProps) {
         entries={[
           { label: t('gpx.newSegments'), color: DEFAULT_TRAIL_COLOUR },
           { label: t('gpx.newJunctions'), color: DEFAULT_TRAIL_COLOUR, shape: 'point' },
-          { label: t('gpx.sharedLength'), color: MAP_COLORS.network },
-          { label: t('gpx.otherSegments'), color: MAP_COLORS.inactive },
+          { label: t('gpx.sharedLength'), color: colors.network },
+          { label: t('gpx.otherSegments'), color: colors.inactive },
         ]}
       />
     </>

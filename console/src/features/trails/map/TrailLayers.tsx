@@ -6,14 +6,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { toLatLon } from '../geometry';
 import type { TrailNetwork } from '../trailNetwork';
 import { createCollection, createLineFeature, createPointFeature } from './features';
-import {
-  COURSE_LAYERS,
-  HIGHLIGHT_LAYERS,
-  JUNCTION_LAYERS,
-  MAP_COLORS,
-  MARKER_LAYERS,
-  SEGMENT_LAYERS,
-} from './layers';
+import { useMapTheme } from './useMapTheme';
 
 export interface ColoredLine {
   geometry: LatLon[];
@@ -44,6 +37,7 @@ export function TrailLayers({
   markers,
 }: TrailLayersProps) {
   const { localize } = useFormat();
+  const { colors, layers } = useMapTheme();
 
   const highlightData = useMemo(() => {
     const segment = network.segmentsById.get(highlightedSegmentId ?? '');
@@ -54,11 +48,11 @@ export function TrailLayers({
     const usedSegmentIds = new Set(network.trails.flatMap(trail => trail.segmentIds));
     const features = network.segments.map(({ id, geometry }) => {
       const isActive = !isNetworkMuted && usedSegmentIds.has(id);
-      const color = isActive ? MAP_COLORS.network : MAP_COLORS.inactive;
+      const color = isActive ? colors.network : colors.inactive;
       return createLineFeature(geometry, { id, color });
     });
     return createCollection(features);
-  }, [network, isNetworkMuted]);
+  }, [network, isNetworkMuted, colors]);
 
   const courseData = useMemo(() => {
     const features = courseLines?.map(({ geometry, color }) =>
@@ -72,11 +66,11 @@ export function TrailLayers({
       createPointFeature(toLatLon(junction), {
         id: junction.id,
         name: localize(junction.name),
-        color: MAP_COLORS.casing,
+        color: colors.junction,
       }),
     );
     return createCollection(features);
-  }, [network, localize]);
+  }, [network, localize, colors]);
 
   const markerData = useMemo(() => {
     const features = markers?.map(({ position, ...style }) => createPointFeature(position, style));
@@ -85,11 +79,11 @@ export function TrailLayers({
 
   return (
     <>
-      <GeoJsonLayer sourceId="highlight" data={highlightData} layers={HIGHLIGHT_LAYERS} />
-      <GeoJsonLayer sourceId="segments" data={segmentData} layers={SEGMENT_LAYERS} />
-      <GeoJsonLayer sourceId="course" data={courseData} layers={COURSE_LAYERS} />
-      <GeoJsonLayer sourceId="junctions" data={junctionData} layers={JUNCTION_LAYERS} />
-      <GeoJsonLayer sourceId="markers" data={markerData} layers={MARKER_LAYERS} />
+      <GeoJsonLayer sourceId="highlight" data={highlightData} layers={layers.highlight} />
+      <GeoJsonLayer sourceId="segments" data={segmentData} layers={layers.segments} />
+      <GeoJsonLayer sourceId="course" data={courseData} layers={layers.course} />
+      <GeoJsonLayer sourceId="junctions" data={junctionData} layers={layers.junctions} />
+      <GeoJsonLayer sourceId="markers" data={markerData} layers={layers.markers} />
     </>
   );
 }

@@ -11,7 +11,6 @@ import { Form } from '../../../components/form/Form';
 import { LanguageTabs } from '../../../components/form/LanguageTabs';
 import { LocalizedField } from '../../../components/form/LocalizedField';
 import { TextField } from '../../../components/form/TextField';
-import { UnsavedChangesGuard } from '../../../components/form/UnsavedChangesGuard';
 import { useTown } from '../../../hooks/useTown';
 import {
   formatCoordinates,
@@ -25,6 +24,7 @@ import { useNetworkNames, useTrailFormat } from '../useTrailFormat';
 import { DeleteButton } from './DeleteButton';
 import { createJunction, deleteJunction, updateJunction } from './networkApi';
 import { Panel } from './Panel';
+import { UnsavedEditGuard } from './UnsavedEditGuard';
 import {
   createBrowseState,
   createJunctionState,
@@ -143,7 +143,7 @@ function JunctionForm({ editor, junction, saveJunction, children }: JunctionForm
         </Button>
         {children}
       </Row>
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty} />
+      <UnsavedEditGuard editor={editor} hasChanges={form.formState.isDirty} />
     </Form>
   );
 }

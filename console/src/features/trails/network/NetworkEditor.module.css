@@ -3,21 +3,14 @@ section.mapCard {
   padding: 16px;
 }
 
-.mapFrame {
-  position: relative;
-}
-
 .hint {
-  position: absolute;
-  top: 10px;
-  left: 10px;
-  max-width: calc(100% - 64px);
-  padding: 6px 12px;
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding: 8px 12px;
   border-radius: var(--radius-control);
-  background: var(--color-inverse-surface);
-  color: var(--color-on-inverse-surface);
+  background: var(--color-tint);
   font-size: 13px;
-  pointer-events: none;
 }
 
 /* Four language tabs have to fit the narrow column. */
@@ -43,7 +36,7 @@ section.mapCard {
 }
 
 .scrollArea {
-  max-height: max(280px, 100vh - 343px);
+  max-height: max(280px, 100vh - 331px);
   margin: 0 -8px;
   padding: 0 8px;
   overflow-y: auto;

@@ -1,3 +1,4 @@
+import { Info } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,8 +7,8 @@ import { Button } from '../../../components/common/Button';
 import { ChipGroup } from '../../../components/common/Filters';
 import { Card, Columns, Stack } from '../../../components/common/Layout';
 import { getApiError, getErrorMessage } from '../../../lib/apiErrors';
-import { MAP_COLORS } from '../map/layers';
 import { MapLegend } from '../map/MapLegend';
+import { useMapTheme } from '../map/useMapTheme';
 import type { TrailNetwork } from '../trailNetwork';
 import { JunctionPanel, NewJunctionPanel } from './JunctionPanel';
 import { NetworkBrowser } from './NetworkBrowser';
@@ -22,6 +23,7 @@ const TOOLS = ['browse', 'draw', 'addJunction', 'split'] as const;
 
 export function NetworkEditor({ network }: { network: TrailNetwork }) {
   const { t } = useTranslation(['trails', 'common']);
+  const { colors } = useMapTheme();
   const editor = useNetworkEditor(network);
   const { state } = editor;
   const [highlightedSegmentId, setHighlightedSegmentId] = useState<string | null>(null);
@@ -35,16 +37,15 @@ export function NetworkEditor({ network }: { network: TrailNetwork }) {
           value={TOOLS.find(tool => tool === state.mode) ?? 'browse'}
           onChange={mode => editor.changeState({ mode })}
         />
-        <div className={styles.mapFrame}>
-          <NetworkMap editor={editor} highlightedSegmentId={highlightedSegmentId} />
-          <p className={styles.hint} role="status">
-            {t(`network.hints.${state.mode}`)}
-          </p>
-        </div>
+        <NetworkMap editor={editor} highlightedSegmentId={highlightedSegmentId} />
+        <p className={styles.hint} role="status">
+          <Info size={16} />
+          {t(`network.hints.${state.mode}`)}
+        </p>
         <MapLegend
           entries={[
-            { label: t('network.usedSegment'), color: MAP_COLORS.network },
-            { label: t('network.unusedSegment'), color: MAP_COLORS.inactive },
+            { label: t('network.usedSegment'), color: colors.network },
+            { label: t('network.unusedSegment'), color: colors.inactive },
           ]}
         />
       </Card>

@@ -1,3 +1,4 @@
+import { PALETTES } from '@okolo/common/colors';
 import type { Coordinates } from '@okolo/common/geo';
 import type { LatLon } from '@okolo/common/trailGeometry';
 import { Signpost } from 'lucide-react';
@@ -7,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { MapPin } from '../../../components/map/MapPin';
 import { MapView } from '../../../components/map/MapView';
 import { getBounds, toCoordinates, toLatLon } from '../geometry';
-import { MAP_COLORS } from '../map/layers';
 import { NetworkPicker } from '../map/NetworkPicker';
 import type { NetworkTarget } from '../map/picking';
 import { TrailLayers } from '../map/TrailLayers';
@@ -68,7 +68,7 @@ export function NetworkMap({ editor, highlightedSegmentId }: NetworkMapProps) {
         <SegmentReshaper
           segment={selectedSegment}
           innerPoints={parseInnerPoints(state.pointsText)}
-          onChange={line => changeState({ ...state, pointsText: formatInnerPoints(line) })}
+          onChange={line => editor.setPointsText(formatInnerPoints(line))}
         />
       );
     }
@@ -79,7 +79,7 @@ export function NetworkMap({ editor, highlightedSegmentId }: NetworkMapProps) {
 
   return (
     <MapView
-      height="max(420px, 100vh - 250px)"
+      height="max(420px, 100vh - 290px)"
       label={t('network.mapLabel')}
       initialBounds={getBounds(network.segments.flatMap(segment => segment.geometry))}
     >
@@ -115,7 +115,7 @@ function JunctionPin({ editor, junction }: { editor: EditorContext; junction: Ju
         position={junction}
         label={t('junction.pin')}
         icon={Signpost}
-        color={MAP_COLORS.network}
+        color={PALETTES.light.primary}
         onMove={moveJunction}
       />
       <ViewportFocus positions={[toLatLon(junction)]} onlyIfHidden />

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Row } from '../../../components/common/Layout';
 import { Field } from '../../../components/form/Field';
-import { UnsavedChangesGuard } from '../../../components/form/UnsavedChangesGuard';
 import type { Segment } from '../trailNetwork';
 import { useNetworkNames } from '../useTrailFormat';
 import { reshapeSegment } from './networkApi';
 import styles from './NetworkEditor.module.css';
 import { Panel } from './Panel';
 import { formatInnerPoints, parseInnerPoints, replaceInnerPoints } from './pointsText';
+import { UnsavedEditGuard } from './UnsavedEditGuard';
 import { createSegmentState, type EditorContext } from './useNetworkEditor';
 
 interface ReshapePanelProps {
@@ -48,13 +48,7 @@ export function ReshapePanel({ editor, segment, pointsText }: ReshapePanelProps)
             {...controlProps}
             className={`${controlProps.className} ${styles.points}`}
             value={pointsText}
-            onChange={({ target }) =>
-              editor.changeState({
-                mode: 'reshape',
-                segmentId: segment.id,
-                pointsText: target.value,
-              })
-            }
+            onChange={event => editor.setPointsText(event.target.value)}
           />
         )}
       </Field>
@@ -66,7 +60,10 @@ export function ReshapePanel({ editor, segment, pointsText }: ReshapePanelProps)
           {t('common:actions.cancel')}
         </Button>
       </Row>
-      <UnsavedChangesGuard hasChanges={pointsText !== formatInnerPoints(segment.geometry)} />
+      <UnsavedEditGuard
+        editor={editor}
+        hasChanges={pointsText !== formatInnerPoints(segment.geometry)}
+      />
     </Panel>
   );
 }

@@ -36,6 +36,8 @@ export function useNetworkEditor(network: TrailNetwork) {
   const { t } = useTranslation('trails');
   const queryClient = useQueryClient();
   const [state, setState] = useState(createBrowseState);
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const [blockedState, setBlockedState] = useState<EditorState | null>(null);
   const reloadNetwork = () => queryClient.refetchQueries({ queryKey: NETWORK_QUERY_KEY });
 
   const mutation = useMutation({
@@ -50,11 +52,16 @@ export function useNetworkEditor(network: TrailNetwork) {
     onError: error => getApiError(error) && reloadNetwork(),
   });
 
-  function changeState(nextState: EditorState): void {
+  function enterState(nextState: EditorState): void {
     if (mutation.isError) {
       mutation.reset();
     }
+    setBlockedState(null);
     setState(nextState);
+  }
+
+  function setPointsText(pointsText: string): void {
+    setState(current => (current.mode === 'reshape' ? { ...current, pointsText } : current));
   }
 
   function saveEdit(edit: NetworkEdit): void {
@@ -68,7 +75,14 @@ export function useNetworkEditor(network: TrailNetwork) {
     state,
     selectedJunction: 'junctionId' in state ? network.junctionsById.get(state.junctionId) : null,
     selectedSegment: 'segmentId' in state ? network.segmentsById.get(state.segmentId) : null,
-    changeState,
+    changeState: hasUnsavedChanges ? setBlockedState : enterState,
+    /** A state change that waits for the editor to agree to lose unsaved changes. */
+    blockedChange: blockedState && {
+      proceed: () => enterState(blockedState),
+      cancel: () => setBlockedState(null),
+    },
+    setHasUnsavedChanges,
+    setPointsText,
     saveEdit,
     /** Sends the failed change again, so a lost connection does not lose a drawn line. */
     retryEdit: () => mutation.variables && saveEdit(mutation.variables),
