@@ -1,12 +1,11 @@
 import { RouteOff } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '../components/common/AppText';
 import { Card } from '../components/common/Card';
 import { ContentView } from '../components/common/ContentView';
 import { Screen } from '../components/common/Screen';
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import { FloatingBackButton } from '../components/common/ScreenHeader';
 import { StateView } from '../components/common/StateView';
 import { CourseDetail } from '../components/trails/CourseDetail';
 import { Figures } from '../components/trails/Figures';
@@ -15,19 +14,16 @@ import { useFormatters } from '../hooks/useFormatters';
 import { useTrailNetwork } from '../hooks/useTrailNetwork';
 import { openTab } from '../navigation/navigationRef';
 import type { ScreenProps } from '../navigation/routes';
-import type { MappedTrail } from '../offline/trailNetwork';
-import { SPACING } from '../styles/theme';
+import { isGainKnown, type MappedTrail } from '../offline/trailNetwork';
 import { formatDuration } from '../utils/format';
 
 export function TrailDetailScreen({ route }: ScreenProps<'TrailDetail'>) {
   const { t } = useTranslation();
-  const { localize } = useFormatters();
   const query = useTrailNetwork();
   const trail = query.data?.trails.find(({ id }) => id === route.params.trailId);
 
   return (
-    <Screen>
-      <ScreenHeader title={trail && localize(trail.name)} />
+    <Screen edges={['bottom']}>
       <ContentView query={query} skeleton="detail">
         {() =>
           trail ? (
@@ -42,6 +38,7 @@ export function TrailDetailScreen({ route }: ScreenProps<'TrailDetail'>) {
           )
         }
       </ContentView>
+      <FloatingBackButton />
     </Screen>
   );
 }
@@ -51,20 +48,24 @@ function TrailDetail({ trail }: { trail: MappedTrail }) {
   const { localize, formatDistance } = useFormatters();
   const description = localize(trail.description);
   return (
-    <CourseDetail course={trail} waypointsTitle={t('trails.stops')}>
-      <Card style={styles.summary}>
+    <CourseDetail
+      course={trail}
+      titleAccessory={<DifficultyBadge difficulty={trail.difficulty} />}
+      waypointsTitle={t('trails.stops')}
+    >
+      <Card>
         <Figures
           figures={[
             { value: formatDistance(trail.lengthKm * 1000), label: t('trails.length') },
             { value: formatDuration(trail.durationMin), label: t('trails.duration') },
-            { value: `${trail.elevationGainM} m`, label: t('trails.elevationGain') },
+            {
+              value: isGainKnown(trail) ? `${trail.elevationGainM} m` : '–',
+              label: t('trails.elevationGain'),
+            },
           ]}
         />
-        <DifficultyBadge difficulty={trail.difficulty} />
       </Card>
       {description !== '' && <AppText selectable>{description}</AppText>}
     </CourseDetail>
   );
 }
-
-const styles = StyleSheet.create({ summary: { gap: SPACING.sm } });

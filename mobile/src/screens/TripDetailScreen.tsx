@@ -12,7 +12,7 @@ import { ContentView } from '../components/common/ContentView';
 import { Icon } from '../components/common/Icon';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import { FloatingBackButton } from '../components/common/ScreenHeader';
 import { StateView } from '../components/common/StateView';
 import { CourseDetail } from '../components/trails/CourseDetail';
 import { TripFigures } from '../components/trails/TripFigures';
@@ -25,23 +25,15 @@ import { SPACING } from '../styles/theme';
 import type { PlannedTrip } from '../utils/plannerItems';
 import { repairTripRoute } from '../utils/tripPlanning';
 
-export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>) {
+export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
   const { t } = useTranslation();
   const { tripId } = route.params;
-  const { status, trips, removeWithUndo } = usePlanner();
+  const { status, trips } = usePlanner();
   const query = useTrailNetwork();
   const trip = trips.find(({ id }) => id === tripId);
 
-  function removeTrip() {
-    navigation.goBack();
-    void removeWithUndo(tripId);
-  }
-
   return (
-    <Screen>
-      <ScreenHeader title={trip?.name}>
-        {trip && <IconButton icon={Trash2} label={t('trips.remove')} onPress={removeTrip} />}
-      </ScreenHeader>
+    <Screen edges={['bottom']}>
       <ContentView
         query={{ ...query, data: status === 'loading' ? undefined : query.data }}
         skeleton="detail"
@@ -54,24 +46,42 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
           )
         }
       </ContentView>
+      <FloatingBackButton />
     </Screen>
   );
 }
 
 function TripDetail({ trip, network }: { trip: PlannedTrip; network: TrailNetwork }) {
   const { t } = useTranslation();
-  const { updateTrip } = usePlanner();
+  const navigation = useAppNavigation();
+  const { updateTrip, removeWithUndo } = usePlanner();
   const repair = useMemo(() => repairTripRoute(trip, network.segments), [network, trip]);
   const course = useMemo(
     () => repair && createTripCourse(network, repair.route, trip.name),
     [network, repair, trip.name],
   );
 
+  function removeTrip() {
+    navigation.goBack();
+    void removeWithUndo(trip.id);
+  }
+
   if (!repair || !course) {
     return <UnavailableTrip message={t('trips.unavailable.disconnected')} />;
   }
   return (
-    <CourseDetail course={course} waypointsTitle={t('trips.junctions')}>
+    <CourseDetail
+      course={course}
+      titleAccessory={
+        <IconButton
+          icon={Trash2}
+          label={t('trips.remove')}
+          color="mutedText"
+          onPress={removeTrip}
+        />
+      }
+      waypointsTitle={t('trips.junctions')}
+    >
       {repair.isRerouted && (
         <Banner
           icon={Shuffle}

@@ -51,6 +51,7 @@ function TripPlanner({ network }: { network: TrailNetwork }) {
   const { nodes } = network;
   const [fromId, setFromId] = useState<string | null>(null);
   const [toId, setToId] = useState<string | null>(null);
+  const [panelHeight, setPanelHeight] = useState(0);
   const from = nodes.find(({ id }) => id === fromId) ?? null;
   const to = nodes.find(({ id }) => id === toId) ?? null;
 
@@ -96,6 +97,7 @@ function TripPlanner({ network }: { network: TrailNetwork }) {
         from={from}
         to={to}
         course={trip?.course ?? null}
+        bottomInset={panelHeight}
         onSelectNode={from ? setToId : setFromId}
       />
       {(from || to) && (
@@ -107,7 +109,7 @@ function TripPlanner({ network }: { network: TrailNetwork }) {
           style={styles.clearButton}
         />
       )}
-      <MapPanel>
+      <MapPanel onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}>
         <View style={styles.endpoints}>
           <View style={styles.fields}>
             <EndpointField

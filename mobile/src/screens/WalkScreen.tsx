@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ArrowLeft } from 'lucide-react-native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +33,7 @@ export function WalkScreen({ navigation }: ScreenProps<'Walk'>) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const walk = useWalkState(currentWalk => currentWalk);
+  const [panelHeight, setPanelHeight] = useState(0);
   const hasEnded = walk === null;
 
   useKeepAwake(isFocused && !hasEnded && !walk.progress.isFinished);
@@ -49,7 +50,7 @@ export function WalkScreen({ navigation }: ScreenProps<'Walk'>) {
   const { isFinished } = walk.progress;
   return (
     <Screen edges={['bottom']} footer={<MiniPlayer />}>
-      <WalkMap key={walk.course.id} walk={walk} />
+      <WalkMap key={walk.course.id} walk={walk} bottomInset={panelHeight} />
       <View style={[styles.topBar, { top: insets.top + SPACING.sm }]}>
         <IconButton
           icon={ArrowLeft}
@@ -59,7 +60,7 @@ export function WalkScreen({ navigation }: ScreenProps<'Walk'>) {
         />
         {!isFinished && <WalkAlert progress={walk.progress} />}
       </View>
-      <MapPanel>
+      <MapPanel onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}>
         {isFinished ? <WalkFinishPanel walk={walk} /> : <WalkProgressPanel walk={walk} />}
       </MapPanel>
     </Screen>

@@ -28,7 +28,6 @@ export function AutoPlayRow() {
         label={t('audio.autoPlay.label')}
         description={t(isGranted ? 'audio.autoPlay.description' : 'audio.autoPlay.needsLocation')}
         value={settings.autoPlayAudio && isGranted}
-        isDisabled={permission === 'denied'}
         onChange={changeAutoPlay}
       />
       {permission === 'denied' && (

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -32,19 +32,19 @@ export function Scrubber({
 }: ScrubberProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [trackWidth, setTrackWidth] = useState(0);
+  const trackWidth = useSharedValue(0);
   const dragFraction = useSharedValue<number | null>(null);
   const playedFraction = durationSec > 0 ? positionSec / durationSec : 0;
 
   const fillStyle = useAnimatedStyle(
-    () => ({ width: (dragFraction.get() ?? playedFraction) * trackWidth }),
+    () => ({ width: (dragFraction.get() ?? playedFraction) * trackWidth.get() }),
     [dragFraction, playedFraction, trackWidth],
   );
 
   const gesture = useMemo(() => {
     function getFraction(x: number): number {
       'worklet';
-      return Math.min(1, Math.max(0, (x - THUMB_SIZE / 2) / trackWidth));
+      return Math.min(1, Math.max(0, (x - THUMB_SIZE / 2) / trackWidth.get()));
     }
     // The thumb is released after the seek, so that it does not jump back in between.
     function finishDrag(fraction: number | null) {
@@ -90,7 +90,7 @@ export function Scrubber({
         })}
         accessibilityActions={isDisabled ? [] : [{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={adjustPosition}
-        onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width - THUMB_SIZE)}
+        onLayout={({ nativeEvent }) => trackWidth.set(nativeEvent.layout.width - THUMB_SIZE)}
         style={styles.target}
       >
         <View style={styles.track} />

@@ -1,34 +1,58 @@
 import type { TrailGeometry } from '@okolo/common/trailGeometry';
-import type { PropsWithChildren } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { SPACING } from '../../styles/theme';
 import type { Course } from '../../utils/course';
+import { AppText } from '../common/AppText';
+import { CoverPanel, CoverScrollView } from '../common/CoverScrollView';
 import { CourseMap } from './CourseMap';
 import { ElevationProfile } from './ElevationProfile';
 import { LocationDeniedNote, StartWalkButton } from './StartWalkButton';
 import { WaypointList } from './WaypointList';
 
+/** A longer name would push the figures off the first screen. */
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 interface CourseDetailProps extends PropsWithChildren {
   course: Course & TrailGeometry;
+  /** Follows the title, on its line. */
+  titleAccessory: ReactNode;
   waypointsTitle: string;
 }
 
-/** The body of a trail's or a trip's screen. Children follow the map. */
-export function CourseDetail({ course, waypointsTitle, children }: CourseDetailProps) {
+/** The body of a trail's or a trip's screen. Children follow the title. */
+export function CourseDetail({
+  course,
+  titleAccessory,
+  waypointsTitle,
+  children,
+}: CourseDetailProps) {
   const styles = useStyles();
   const { localize } = useFormatters();
   const { coordinates, elevationsM } = course;
+  const title = localize(course.name);
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
-        <CourseMap course={course} title={localize(course.name)} />
-        {children}
-        {elevationsM && <ElevationProfile coordinates={coordinates} elevationsM={elevationsM} />}
-        <WaypointList course={course} title={waypointsTitle} />
-      </ScrollView>
+      <CoverScrollView>
+        <CourseMap course={course} title={title} />
+        <CoverPanel>
+          <View style={styles.titleRow}>
+            <AppText
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            <View>{titleAccessory}</View>
+          </View>
+          {children}
+          {elevationsM && <ElevationProfile coordinates={coordinates} elevationsM={elevationsM} />}
+          <WaypointList course={course} title={waypointsTitle} />
+        </CoverPanel>
+      </CoverScrollView>
       <View style={styles.footer}>
         <LocationDeniedNote />
         <StartWalkButton course={course} />
@@ -38,7 +62,8 @@ export function CourseDetail({ course, waypointsTitle, children }: CourseDetailP
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: 0 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
   footer: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,

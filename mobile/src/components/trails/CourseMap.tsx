@@ -1,7 +1,8 @@
 import { Maximize2 } from 'lucide-react-native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppNavigation } from '../../navigation/routes';
 import { RADIUS, SPACING } from '../../styles/theme';
@@ -12,13 +13,20 @@ import { TownMap } from '../map/TownMap';
 import { createCourseOverlay, createFittingCamera } from './trailOverlays';
 import { useCourseMarkers } from './useCourseMarkers';
 
+const HEIGHT_SHARE = 0.42;
+
 /** A still map that scrolls with its screen, and a button that opens an interactive one. */
 export function CourseMap({ course, title }: { course: Course; title: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const [isExpanded, setIsExpanded] = useState(false);
   const line = useMemo(() => createCourseOverlay(course), [course]);
-  const camera = useMemo(() => createFittingCamera(course.coordinates), [course]);
+  const camera = useMemo(
+    () => createFittingCamera(course.coordinates, { top: insets.top, bottom: RADIUS.sheet }),
+    [course, insets.top],
+  );
   const markers = useCourseMarkers(course, placeId => {
     setIsExpanded(false);
     navigation.navigate('PlaceDetail', { placeId });
@@ -30,8 +38,13 @@ export function CourseMap({ course, title }: { course: Course; title: string }) 
   };
 
   return (
-    <View style={styles.preview}>
-      <TownMap {...mapProps} isInteractive={false} style={styles.stillMap} />
+    <View style={{ height: height * HEIGHT_SHARE }}>
+      <TownMap
+        {...mapProps}
+        isInteractive={false}
+        bottomInset={RADIUS.sheet}
+        style={styles.stillMap}
+      />
       <IconButton
         icon={Maximize2}
         label={t('trails.expandMap')}
@@ -47,8 +60,7 @@ export function CourseMap({ course, title }: { course: Course; title: string }) 
 }
 
 const styles = StyleSheet.create({
-  preview: { height: 260 },
-  stillMap: { borderRadius: RADIUS.sheet, pointerEvents: 'none' },
+  stillMap: { pointerEvents: 'none' },
   expandedMap: { borderRadius: RADIUS.card },
-  expandButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
+  expandButton: { position: 'absolute', right: SPACING.lg, bottom: RADIUS.sheet + SPACING.md },
 });

@@ -1,14 +1,14 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 
 import { createStyleHook } from '../../styles/createStyleHook';
 import { RADIUS, SPACING } from '../../styles/theme';
 
-/** A panel that follows a map and covers `RADIUS.sheet` points of its lower edge. */
-export function MapPanel({ children }: PropsWithChildren) {
+/** A panel over the lower part of a map that fills their common parent. */
+export function MapPanel({ children, onLayout }: PropsWithChildren<Pick<ViewProps, 'onLayout'>>) {
   const styles = useStyles();
   return (
-    <View style={styles.panel}>
+    <View onLayout={onLayout} style={styles.panel}>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
@@ -23,7 +23,7 @@ export function MapPanel({ children }: PropsWithChildren) {
 const useStyles = createStyleHook(({ colors }) => ({
   panel: {
     maxHeight: '62%',
-    marginTop: -RADIUS.sheet,
+    marginTop: 'auto',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,

@@ -1,12 +1,13 @@
 import type { LatLon } from '@okolo/common/trailGeometry';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { TrailNetwork, TrailNode } from '../../offline/trailNetwork';
 import type { MapViewHandle } from '../../services/mapView';
-import { RADIUS } from '../../styles/theme';
 import type { Course } from '../../utils/course';
+import { CAMERA_DURATION_MS } from '../map/camera';
 import { TownMap } from '../map/TownMap';
 import {
   createCourseOverlay,
@@ -17,14 +18,13 @@ import {
 } from './trailOverlays';
 import { useJunctionsOverlay } from './useCourseMarkers';
 
-const CAMERA_DURATION_MS = 500;
-const CAMERA_PADDING = { bottom: 64 };
-
 interface NetworkMapProps {
   network: TrailNetwork;
   from: TrailNode | null;
   to: TrailNode | null;
   course: Course | null;
+  /** The height of the panel that covers the map. */
+  bottomInset: number;
   onSelectNode(nodeId: string): void;
 }
 
@@ -33,16 +33,22 @@ function toLatLon(node: TrailNode): LatLon {
 }
 
 /** Every segment and junction, with the planned route on top. */
-export function NetworkMap({ network, from, to, course, onSelectNode }: NetworkMapProps) {
+export function NetworkMap({
+  network,
+  from,
+  to,
+  course,
+  bottomInset,
+  onSelectNode,
+}: NetworkMapProps) {
   const { t } = useTranslation();
   const mapRef = useRef<MapViewHandle>(null);
   const isMotionReduced = useReducedMotion();
-  const [initialCamera] = useState(() =>
-    createFittingCamera(
-      network.segments.flatMap(segment => segment.geometry),
-      CAMERA_PADDING,
-    ),
-  );
+  const camera = useMemo(() => {
+    const coordinates =
+      course?.coordinates ?? network.segments.flatMap(segment => segment.geometry);
+    return createFittingCamera(coordinates, { bottom: bottomInset });
+  }, [bottomInset, course, network]);
   const segmentsOverlay = useMemo(() => {
     const lines = network.segments.map(({ id, geometry }) => ({
       id,
@@ -59,16 +65,16 @@ export function NetworkMap({ network, from, to, course, onSelectNode }: NetworkM
   );
 
   useEffect(() => {
-    const camera = course ? createFittingCamera(course.coordinates, CAMERA_PADDING) : initialCamera;
     mapRef.current?.moveCamera(camera, isMotionReduced ? 0 : CAMERA_DURATION_MS);
-  }, [course, initialCamera, isMotionReduced]);
+  }, [camera, isMotionReduced]);
 
   return (
     <TownMap
       ref={mapRef}
       label={t('trips.mapLabel')}
-      initialCamera={initialCamera}
-      bottomInset={RADIUS.sheet}
+      initialCamera={camera}
+      style={StyleSheet.absoluteFill}
+      bottomInset={bottomInset}
       overlays={[
         segmentsOverlay,
         courseOverlay,

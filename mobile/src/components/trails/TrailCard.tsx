@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
-import type { MappedTrail } from '../../offline/trailNetwork';
+import { isGainKnown, type MappedTrail } from '../../offline/trailNetwork';
 import { SPACING } from '../../styles/theme';
 import { formatDuration } from '../../utils/format';
 import { AppText } from '../common/AppText';
@@ -25,10 +25,12 @@ export function TrailCard({ trail }: { trail: MappedTrail }) {
   const { t } = useTranslation();
   const { localize, formatDistance } = useFormatters();
   const navigation = useAppNavigation();
-  const figures = [formatDistance(trail.lengthKm * 1000), formatDuration(trail.durationMin)].join(
-    ' · ',
-  );
-  const gain = `${trail.elevationGainM}\u00A0m`;
+  const figures = [formatDistance(trail.lengthKm * 1000), formatDuration(trail.durationMin)];
+  const formatSummary = (gainPrefix: string) =>
+    [
+      ...figures,
+      ...(isGainKnown(trail) ? [`${gainPrefix}\u00A0${trail.elevationGainM}\u00A0m`] : []),
+    ].join(' · ');
 
   return (
     <Card
@@ -41,9 +43,9 @@ export function TrailCard({ trail }: { trail: MappedTrail }) {
         <AppText
           variant="caption"
           color="mutedText"
-          aria-label={`${figures}, ${t('trails.elevationGain')} ${gain}`}
+          aria-label={formatSummary(t('trails.elevationGain'))}
         >
-          {`${figures} · ↑\u00A0${gain}`}
+          {formatSummary('↑')}
         </AppText>
         <DifficultyBadge difficulty={trail.difficulty} />
       </View>

@@ -9,6 +9,7 @@ import type { Course } from '../../utils/course';
 import type { TripRoute } from '../../utils/tripPlanning';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Touchable } from '../common/Touchable';
 import { SaveTripSheet } from './SaveTripSheet';
 import { LocationDeniedNote, StartWalkButton } from './StartWalkButton';
 import { TripFigures } from './TripFigures';
@@ -16,13 +17,20 @@ import { TripFigures } from './TripFigures';
 export function TripResult({ route, course }: { route: TripRoute; course: Course }) {
   const { t } = useTranslation();
   const { localize } = useFormatters();
+  const [isListExpanded, setIsListExpanded] = useState(false);
   const [isSaveOpen, setIsSaveOpen] = useState(false);
   return (
     <>
       <TripFigures route={route} />
-      <AppText variant="caption" color="mutedText">
-        {course.junctions.map(junction => localize(junction.name)).join(' – ')}
-      </AppText>
+      <Touchable
+        aria-expanded={isListExpanded}
+        hitSlop={SPACING.md}
+        onPress={() => setIsListExpanded(!isListExpanded)}
+      >
+        <AppText variant="caption" color="mutedText" numberOfLines={isListExpanded ? undefined : 2}>
+          {course.junctions.map(junction => localize(junction.name)).join(' – ')}
+        </AppText>
+      </Touchable>
       <LocationDeniedNote />
       <View style={styles.actions}>
         <Button

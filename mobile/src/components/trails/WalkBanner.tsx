@@ -17,6 +17,7 @@ export function WalkBanner() {
     return null;
   }
   const { course, lengthM, progress } = walk;
+  const name = localize(course.name);
   const { isFinished } = progress;
   const { remainingM } = summarizeWalk(progress, lengthM, course.durationMin);
   return (
@@ -24,10 +25,9 @@ export function WalkBanner() {
       icon={isFinished ? Flag : Footprints}
       tone="warning"
       title={t(isFinished ? 'walk.event.finished' : 'walk.continue')}
-      message={t('walk.summary', {
-        name: localize(course.name),
-        distance: formatDistance(remainingM),
-      })}
+      message={
+        isFinished ? name : t('walk.summary', { name, distance: formatDistance(remainingM) })
+      }
       onPress={() => navigation.navigate('Walk')}
     />
   );

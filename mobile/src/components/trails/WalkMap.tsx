@@ -11,11 +11,12 @@ import { useLocationState } from '../../context/LocationContext';
 import { useTheme } from '../../context/SettingsContext';
 import type { Walk } from '../../lib/walkStore';
 import { useAppNavigation } from '../../navigation/routes';
-import type { MapViewHandle } from '../../services/mapView';
-import { RADIUS, SPACING } from '../../styles/theme';
+import type { CameraTarget, MapViewHandle } from '../../services/mapView';
+import { SPACING } from '../../styles/theme';
 import { computeOffsetsM, slicePolyline } from '../../utils/polyline';
 import { NoGuideView } from '../common/ContentView';
 import { IconButton } from '../common/IconButton';
+import { CAMERA_DURATION_MS } from '../map/camera';
 import { TownMap } from '../map/TownMap';
 import {
   createCourseOverlay,
@@ -26,16 +27,17 @@ import {
 } from './trailOverlays';
 import { useCourseMarkers } from './useCourseMarkers';
 
-const FOLLOW_ZOOM = 15.5;
-const FOLLOW_DURATION_MS = 600;
+const FOLLOW_ZOOM = 15;
 /** The line ahead is sent to the map again after this much progress, not at every fix. */
 const REDRAW_STEP_M = 5;
-/** Clears the status bar and the warning. */
-const CAMERA_PADDING = { top: 130, bottom: 64 };
+/** The status bar and the Back button. */
+const TOP_INSET = 64;
 
 /** The line ahead lies on top of the whole course in grey, so a way back keeps its colour. */
 function useProgressOverlays({ course, progress }: Walk) {
-  const offsetM = Math.round((progress.offsetM ?? 0) / REDRAW_STEP_M) * REDRAW_STEP_M;
+  // A finished course is shown in colour again.
+  const walkedM = progress.isFinished ? 0 : (progress.offsetM ?? 0);
+  const offsetM = Math.round(walkedM / REDRAW_STEP_M) * REDRAW_STEP_M;
   const offsetsM = useMemo(() => computeOffsetsM(course.coordinates), [course]);
   return [
     useMemo(
@@ -53,8 +55,14 @@ function useProgressOverlays({ course, progress }: Walk) {
   ];
 }
 
-/** Follows the walker until they move the map. */
-export function WalkMap({ walk }: { walk: Walk }) {
+interface WalkMapProps {
+  walk: Walk;
+  /** The height of the panel that covers the map. */
+  bottomInset: number;
+}
+
+/** Follows the walker until they move the map. Without a position, it shows the whole course. */
+export function WalkMap({ walk, bottomInset }: WalkMapProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
@@ -62,11 +70,13 @@ export function WalkMap({ walk }: { walk: Walk }) {
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapViewHandle>(null);
   const [isFollowing, setIsFollowing] = useState(true);
-  const [initialCamera] = useState(() =>
-    createFittingCamera(walk.course.coordinates, CAMERA_PADDING),
-  );
   const fix = useLocationState(state => state.fix);
   const fixOnMap = fix && installation && isInsideBounds(fix, installation.map.bounds) ? fix : null;
+  const followedFix = walk.progress.isFinished ? null : fixOnMap;
+  const overviewCamera = useMemo(
+    () => createFittingCamera(walk.course.coordinates, { top: TOP_INSET, bottom: bottomInset }),
+    [bottomInset, walk.course],
+  );
 
   const progressOverlays = useProgressOverlays(walk);
   const markers = useCourseMarkers(walk.course, placeId =>
@@ -82,35 +92,36 @@ export function WalkMap({ walk }: { walk: Walk }) {
       : [];
 
   useEffect(() => {
-    if (isFollowing && fixOnMap) {
-      mapRef.current?.moveCamera(
-        { center: [fixOnMap.lon, fixOnMap.lat], zoom: FOLLOW_ZOOM },
-        isMotionReduced ? 0 : FOLLOW_DURATION_MS,
-      );
+    if (isFollowing) {
+      const padding = { top: TOP_INSET, right: 0, bottom: bottomInset, left: 0 };
+      const camera: CameraTarget = followedFix
+        ? { center: [followedFix.lon, followedFix.lat], zoom: FOLLOW_ZOOM, padding }
+        : overviewCamera;
+      mapRef.current?.moveCamera(camera, isMotionReduced ? 0 : CAMERA_DURATION_MS);
     }
-  }, [fixOnMap, isFollowing, isMotionReduced]);
+  }, [bottomInset, followedFix, isFollowing, isMotionReduced, overviewCamera]);
 
   if (!installation) {
     return <NoGuideView />;
   }
   return (
-    <View style={styles.container}>
+    <View style={StyleSheet.absoluteFill}>
       <TownMap
         ref={mapRef}
         label={t('trails.mapLabel')}
-        initialCamera={initialCamera}
+        initialCamera={overviewCamera}
         overlays={[...progressOverlays, createReturnLineOverlay(returnLine, colors), ...markers]}
-        bottomInset={RADIUS.sheet}
+        bottomInset={bottomInset}
         onUserMove={() => setIsFollowing(false)}
       />
-      {!isFollowing && fixOnMap && (
+      {!isFollowing && followedFix && (
         <IconButton
           icon={LocateFixed}
           label={t('walk.follow')}
           variant="floating"
           color="primary"
           onPress={() => setIsFollowing(true)}
-          style={styles.followButton}
+          style={[styles.followButton, { bottom: bottomInset + SPACING.md }]}
         />
       )}
     </View>
@@ -118,6 +129,5 @@ export function WalkMap({ walk }: { walk: Walk }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  followButton: { position: 'absolute', right: SPACING.lg, bottom: RADIUS.sheet + SPACING.md },
+  followButton: { position: 'absolute', right: SPACING.lg },
 });

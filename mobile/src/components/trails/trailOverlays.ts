@@ -3,7 +3,7 @@ import { MAP_FONTS } from '@okolo/common/mapStyle';
 import type { LatLon } from '@okolo/common/trailGeometry';
 import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
 
-import type { CameraTarget, MapOverlay, MapPadding, OverlayLayer } from '../../services/mapView';
+import type { CameraTarget, MapOverlay, OverlayLayer } from '../../services/mapView';
 import { PIN_SCALE } from '../map/pinImages';
 
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
@@ -12,7 +12,10 @@ export const CASING_COLOR = '#FFFFFF';
 /** The walked part of a course, and the network behind a planned route. */
 export const INACTIVE_LINE_COLOR = '#7B8491';
 
-export interface MapLine {
+/** More junctions than this would bury the lines until the map is zoomed in. */
+const MAX_OVERVIEW_JUNCTION_COUNT = 20;
+
+interface MapLine {
   id: string;
   colour: string;
   coordinates: LatLon[];
@@ -67,14 +70,14 @@ export function createCourseOverlay(line: MapLine | null): MapOverlay {
       'symbol-spacing': 90,
       'text-field': '»',
       'text-font': [MAP_FONTS.bold],
-      'text-size': 17,
+      'text-size': 16,
       'text-keep-upright': false,
       'text-offset': [0, -0.08],
     },
     paint: {
       'text-color': CASING_COLOR,
       'text-halo-color': ['get', 'colour'],
-      'text-halo-width': 2,
+      'text-halo-width': 1.5,
     },
   };
   return { ...overlay, layers: [...overlay.layers, chevrons] };
@@ -112,6 +115,7 @@ export function createEndpointsOverlay(start: LatLon | null, finish: LatLon | nu
           'icon-image': ['get', 'pin'],
           'icon-size': PIN_SCALE * 0.9,
           'icon-allow-overlap': true,
+          'icon-ignore-placement': true,
           'symbol-z-order': 'source',
         },
       },
@@ -123,6 +127,7 @@ export function createJunctionsOverlay(
   junctions: { id: string; label: string; lat: number; lon: number }[],
   colors: Palette,
 ): MapOverlay {
+  const isDense = junctions.length > MAX_OVERVIEW_JUNCTION_COUNT;
   return {
     id: 'junctions',
     data: toFeatureCollection(
@@ -133,14 +138,23 @@ export function createJunctionsOverlay(
         id: 'junction-dots',
         type: 'circle',
         paint: {
-          'circle-radius': 6,
+          'circle-radius': ['interpolate', ['linear'], ['zoom'], 11, isDense ? 1.5 : 4, 15, 6],
           'circle-color': colors.background,
           'circle-stroke-color': colors.primary,
-          'circle-stroke-width': 3,
+          'circle-stroke-width': [
+            'interpolate',
+            ['linear'],
+            ['zoom'],
+            11,
+            isDense ? 1 : 2.5,
+            15,
+            3,
+          ],
         },
       },
       {
         id: 'junction-labels',
+        minzoom: isDense ? 14 : 0,
         type: 'symbol',
         layout: {
           'text-field': ['get', 'label'],
@@ -160,12 +174,13 @@ export function createJunctionsOverlay(
   };
 }
 
-const FIT_PADDING: MapPadding = { top: 40, right: 40, bottom: 48, left: 40 };
+/** Keeps the pins at the ends of a line in view. */
+const FIT_MARGIN = 32;
 
-/** Returns the camera that shows all of `coordinates`. */
+/** Returns the camera that shows all of `coordinates` between `insets` that cover the map. */
 export function createFittingCamera(
   coordinates: LatLon[],
-  padding: Partial<MapPadding> = {},
+  insets: { top?: number; bottom?: number } = {},
 ): CameraTarget {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const [lat, lon] of coordinates) {
@@ -174,5 +189,11 @@ export function createFittingCamera(
     east = Math.max(east, lon);
     north = Math.max(north, lat);
   }
-  return { bounds: [west, south, east, north], padding: { ...FIT_PADDING, ...padding } };
+  const padding = {
+    top: FIT_MARGIN + (insets.top ?? 0),
+    right: FIT_MARGIN,
+    bottom: FIT_MARGIN + (insets.bottom ?? 0),
+    left: FIT_MARGIN,
+  };
+  return { bounds: [west, south, east, north], padding };
 }
