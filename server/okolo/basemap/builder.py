@@ -113,15 +113,17 @@ def _write_tile_pack(
     table: FeatureTable, area: MapArea, output_path: Path, report_progress: ProgressCallback
 ) -> None:
     with output_path.open("wb") as output_file:
-        writer = Writer(output_file)
+        # pmtiles declares py.typed, but its writer has no annotations.
+        writer = Writer(output_file)  # type: ignore[no-untyped-call]
         for zoom in range(MIN_ZOOM, MAX_ZOOM + 1):
             tiles = [Tile(zoom, x, y) for x, y in product(*get_tile_ranges(area.bounds, zoom))]
             for tile, data in generate_tiles(table, sorted(tiles, key=_get_tile_id)):
                 # A constant mtime gives the same extract the same hash, so phones skip it.
-                writer.write_tile(_get_tile_id(tile), gzip.compress(data, GZIP_LEVEL, mtime=0))
+                compressed_data = gzip.compress(data, GZIP_LEVEL, mtime=0)
+                writer.write_tile(_get_tile_id(tile), compressed_data)  # type: ignore[no-untyped-call]
             # Each zoom takes about twice the time of the previous one.
             report_progress(READING_PROGRESS + (1 - READING_PROGRESS) / 2 ** (MAX_ZOOM - zoom))
-        writer.finalize(
+        writer.finalize(  # type: ignore[no-untyped-call]
             _create_header(area),
             {
                 "attribution": "© OpenStreetMap contributors",
