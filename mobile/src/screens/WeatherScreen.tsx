@@ -1,7 +1,6 @@
-import { getTownDay } from '@okolo/common/townTime';
 import { CloudOff, History, WifiOff } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '../components/common/AppText';
 import { Banner } from '../components/common/Banner';
@@ -12,7 +11,6 @@ import { StateView } from '../components/common/StateView';
 import { CurrentWeatherCard } from '../components/weather/CurrentWeatherCard';
 import { ForecastCard } from '../components/weather/ForecastCard';
 import { useNetworkState } from '../context/NetworkContext';
-import { useFormatters, useTimeZone } from '../hooks/useFormatters';
 import { useNow } from '../hooks/useNow';
 import { useWeather } from '../hooks/useWeather';
 import { SPACING } from '../styles/theme';
@@ -30,8 +28,6 @@ export function WeatherScreen() {
 function WeatherContent() {
   const { t } = useTranslation();
   const { isOnline } = useNetworkState();
-  const { formatDate } = useFormatters();
-  const timeZone = useTimeZone();
   const nowMs = useNow();
   const { snapshot, isLoading, isStale, refresh } = useWeather();
 
@@ -49,8 +45,6 @@ function WeatherContent() {
     );
   }
 
-  const isFromToday = getTownDay(snapshot.fetchedAt, timeZone) === getTownDay(nowMs, timeZone);
-  const time = formatDate(snapshot.fetchedAt, isFromToday ? 'HH:mm' : 'HH:mm, PPP');
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {isStale && (
@@ -61,19 +55,14 @@ function WeatherContent() {
           message={t(isOnline ? 'weather.staleOnline' : 'weather.staleOffline')}
         />
       )}
-      <CurrentWeatherCard snapshot={snapshot} />
+      <CurrentWeatherCard snapshot={snapshot} nowMs={nowMs} />
       <AppText variant="subheading" style={styles.heading}>
         {t('weather.forecast')}
       </AppText>
       <ForecastCard forecast={snapshot.forecast} nowMs={nowMs} />
-      <View>
-        <AppText variant="caption" color="mutedText" style={styles.footnote}>
-          {t('weather.updatedAt', { time })}
-        </AppText>
-        <AppText variant="caption" color="mutedText" style={styles.footnote}>
-          {snapshot.attribution}
-        </AppText>
-      </View>
+      <AppText variant="caption" color="mutedText" style={styles.attribution}>
+        {snapshot.attribution}
+      </AppText>
     </ScrollView>
   );
 }
@@ -81,5 +70,5 @@ function WeatherContent() {
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
   heading: { marginTop: SPACING.sm },
-  footnote: { textAlign: 'center' },
+  attribution: { textAlign: 'center' },
 });

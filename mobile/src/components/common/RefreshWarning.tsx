@@ -1,12 +1,12 @@
-import { CloudAlert, WifiOff } from 'lucide-react-native';
+import { CloudAlert, RotateCw, WifiOff } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useNetworkState } from '../../context/NetworkContext';
 import { SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 interface RefreshWarningProps {
   isRefreshFailed: boolean;
@@ -27,7 +27,7 @@ export function RefreshWarning({ isRefreshFailed, onRetry }: RefreshWarningProps
         {t(isOnline ? 'events.refreshFailed' : 'events.offline')}
       </AppText>
       {isOnline && (
-        <Button variant="text" label={t('common.retry')} onPress={onRetry} style={styles.retry} />
+        <IconButton icon={RotateCw} color="primary" label={t('common.retry')} onPress={onRetry} />
       )}
     </View>
   );
@@ -42,5 +42,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   message: { flex: 1 },
-  retry: { maxWidth: '40%' },
 });

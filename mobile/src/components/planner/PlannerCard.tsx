@@ -40,7 +40,7 @@ function useItemDetails(item: PlannerItem, nowMs: number) {
   const trip = trips.find(({ id }) => id === item.refId);
 
   const summaryParts = {
-    event: [period && formatShortPeriod(period), event?.venueText],
+    event: [period && formatShortPeriod(period)],
     news: [t('planner.kinds.news')],
     trip: [
       item.startAt && formatDate(item.startAt, 'HH:mm'),
@@ -50,6 +50,7 @@ function useItemDetails(item: PlannerItem, nowMs: number) {
   };
   return {
     summary: summaryParts[item.kind].filter(Boolean).join(' · '),
+    venueText: event?.venueText,
     thumbnailUrl: (event ?? newsItem)?.thumbnailUrl,
   };
 }
@@ -66,7 +67,7 @@ export function PlannerCard({ item, nowMs, onEditReminder }: PlannerCardProps) {
   const navigation = useAppNavigation();
   const { removeWithUndo } = usePlanner();
   const { status: permission } = usePermission('notifications');
-  const { summary, thumbnailUrl } = useItemDetails(item, nowMs);
+  const { summary, venueText, thumbnailUrl } = useItemDetails(item, nowMs);
   const { title, refId, isAvailable } = item;
   const isEnded = isAvailable && hasItemEnded(item, nowMs);
   const isGreyed = isEnded || !isAvailable;
@@ -96,6 +97,11 @@ export function PlannerCard({ item, nowMs, onEditReminder }: PlannerCardProps) {
         <AppText variant="caption" color="mutedText">
           {summary}
         </AppText>
+        {venueText ? (
+          <AppText variant="caption" color="mutedText" numberOfLines={2}>
+            {venueText}
+          </AppText>
+        ) : null}
         {!isAvailable && <Badge tone="warning" label={t('planner.unavailable')} />}
         {isEnded && <Badge tone="neutral" label={t('events.ended')} />}
         {hasReminder && <Badge label={t(`planner.reminder.options.${item.reminder}`)} />}

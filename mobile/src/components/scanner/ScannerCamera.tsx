@@ -33,6 +33,7 @@ export function ScannerCamera({ onError }: { onError(): void }) {
           label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
           variant={isTorchOn ? 'filled' : 'floating'}
           size={56}
+          style={styles.torch}
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
       </Viewfinder>
@@ -43,5 +44,6 @@ export function ScannerCamera({ onError }: { onError(): void }) {
 
 const styles = StyleSheet.create({
   camera: { flex: 1, backgroundColor: 'black' },
+  torch: { borderWidth: 1, borderColor: 'white' },
   hint: { textAlign: 'center' },
 });

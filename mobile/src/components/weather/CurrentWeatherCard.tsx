@@ -1,10 +1,11 @@
 import type { ApiSchemas } from '@okolo/common/api';
+import { getTownDay } from '@okolo/common/townTime';
 import { Wind } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTown } from '../../context/ContentContext';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters, useTimeZone } from '../../hooks/useFormatters';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../styles/theme';
 import { formatTemperature } from '../../utils/temperature';
 import { AppText } from '../common/AppText';
@@ -12,10 +13,18 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { ConditionIcon } from './ConditionIcon';
 
-export function CurrentWeatherCard({ snapshot }: { snapshot: ApiSchemas['WeatherSnapshot'] }) {
+interface CurrentWeatherCardProps {
+  snapshot: ApiSchemas['WeatherSnapshot'];
+  nowMs: number;
+}
+
+export function CurrentWeatherCard({ snapshot, nowMs }: CurrentWeatherCardProps) {
   const { t } = useTranslation();
-  const { localize } = useFormatters();
+  const { localize, formatDate } = useFormatters();
   const town = useTown();
+  const timeZone = useTimeZone();
+  const isFromToday = getTownDay(snapshot.fetchedAt, timeZone) === getTownDay(nowMs, timeZone);
+  const time = formatDate(snapshot.fetchedAt, isFromToday ? 'HH:mm' : 'HH:mm, PPP');
 
   return (
     <Card variant="tint" style={styles.card}>
@@ -30,7 +39,7 @@ export function CurrentWeatherCard({ snapshot }: { snapshot: ApiSchemas['Weather
           {formatTemperature(snapshot.tempC)}
         </AppText>
       </View>
-      <AppText variant="heading" style={styles.condition}>
+      <AppText variant="heading" style={styles.centered}>
         {t(`weather.conditions.${snapshot.conditionCode}`)}
       </AppText>
       <View style={styles.wind}>
@@ -39,6 +48,9 @@ export function CurrentWeatherCard({ snapshot }: { snapshot: ApiSchemas['Weather
           {t('weather.wind', { speed: Math.round(snapshot.windKmh) })}
         </AppText>
       </View>
+      <AppText variant="caption" color="mutedText" style={styles.centered}>
+        {t('weather.updatedAt', { time })}
+      </AppText>
     </Card>
   );
 }
@@ -52,6 +64,6 @@ const styles = StyleSheet.create({
   },
   current: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   temperature: { ...TYPOGRAPHY.title, fontSize: 72, lineHeight: 96 },
-  condition: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
   wind: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

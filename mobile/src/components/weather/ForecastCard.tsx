@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '@okolo/common/api';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useScheduleLabels } from '../../hooks/useScheduleLabels';
 import { createStyleHook } from '../../styles/createStyleHook';
@@ -9,6 +9,10 @@ import { formatTemperature } from '../../utils/temperature';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ConditionIcon } from './ConditionIcon';
+
+const BAR_HEIGHT = 6;
+/** Above this text size, the words need the room of the bars. */
+const MAX_BAR_FONT_SCALE = 1.3;
 
 interface ForecastCardProps {
   forecast: ApiSchemas['WeatherSnapshot']['forecast'];
@@ -20,6 +24,7 @@ export function ForecastCard({ forecast, nowMs }: ForecastCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDay } = useScheduleLabels(nowMs);
+  const hasBars = useWindowDimensions().fontScale <= MAX_BAR_FONT_SCALE;
   const lowestC = Math.min(...forecast.map(day => day.minC));
   const highestC = Math.max(...forecast.map(day => day.maxC));
 
@@ -47,11 +52,13 @@ export function ForecastCard({ forecast, nowMs }: ForecastCardProps) {
             <AppText color="mutedText" style={styles.temperature}>
               {min}
             </AppText>
-            <View style={styles.track}>
-              <View style={{ flexGrow: day.minC - lowestC }} />
-              <View style={[styles.bar, { flexGrow: day.maxC - day.minC }]} />
-              <View style={{ flexGrow: highestC - day.maxC }} />
-            </View>
+            {hasBars && (
+              <View style={styles.track}>
+                <View style={{ flexGrow: day.minC - lowestC }} />
+                <View style={[styles.bar, { flexGrow: day.maxC - day.minC }]} />
+                <View style={{ flexGrow: highestC - day.maxC }} />
+              </View>
+            )}
             <AppText variant="bodyStrong" style={styles.temperature}>
               {max}
             </AppText>
@@ -61,8 +68,6 @@ export function ForecastCard({ forecast, nowMs }: ForecastCardProps) {
     </Card>
   );
 }
-
-const BAR_HEIGHT = 6;
 
 const useStyles = createStyleHook(({ colors }) => ({
   card: { paddingVertical: 0 },

@@ -48,7 +48,7 @@ export const scanner = defineTranslations({
   },
   de: {
     title: 'QR-Scanner',
-    hint: 'Richten Sie die Kamera auf einen QR-Code',
+    hint: 'Kamera auf den Code richten',
     torchOn: 'Licht einschalten',
     torchOff: 'Licht ausschalten',
     textTitle: 'Gescannter Text',
