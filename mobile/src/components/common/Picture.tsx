@@ -40,7 +40,8 @@ export function Picture({ url, icon: Glyph, color, iconSize = 28, label, style }
           key={uri}
           source={{ uri }}
           role="img"
-          alt={label}
+          accessible={Boolean(label)}
+          aria-label={label}
           aria-hidden={!label}
           accessibilityIgnoresInvertColors
           onError={() => setFailedUris(uris => [...uris, uri])}
