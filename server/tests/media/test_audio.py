@@ -35,6 +35,12 @@ def test_duration_is_measured(editor_client):
     assert upload_file(editor_client, encode_audio(create_tone(7))).json["durationSec"] == 7
 
 
+def test_tags_in_a_legacy_encoding_are_ignored(editor_client):
+    content = encode_audio(create_tone(1)).replace(b"Lavf", "Żółć".encode("windows-1250"))
+
+    assert upload_file(editor_client, content).status_code == 201
+
+
 def test_noise_takes_at_most_400_kilobytes_a_minute(editor_client):
     noise = np.random.default_rng(1).uniform(-0.5, 0.5, 15 * 48_000)
 
