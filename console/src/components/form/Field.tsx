@@ -1,4 +1,4 @@
-import { useId, type ComponentProps, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { translateFieldCode } from '../../lib/apiErrors';
@@ -82,9 +82,4 @@ export function FieldGroup({
 /** Puts fields side by side where there is room. */
 export function FieldRow({ children }: { children: ReactNode }) {
   return <div className={styles.fieldRow}>{children}</div>;
-}
-
-/** A select without a visible label, for table cells and toolbars. */
-export function Select(props: ComponentProps<'select'> & { 'aria-label': string }) {
-  return <select className={styles.control} {...props} />;
 }
