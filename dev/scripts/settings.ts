@@ -44,6 +44,7 @@ export function createEnvironment(databaseUrl: string, ports: Ports): Record<str
     MAIL_USE_TLS: 'false',
     MAIL_DEFAULT_SENDER: 'okolo@example.org',
     WEATHER_API_URL: `http://127.0.0.1:${ports.weather}`,
+    WEATHER_ATTRIBUTION: 'Simulated forecast',
     VITE_API_URL: `http://localhost:${ports.api}`,
     EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? `http://localhost:${ports.api}`,
     PYTHONPATH: path.join(REPOSITORY_DIRECTORY, 'dev'),

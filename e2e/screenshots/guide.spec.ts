@@ -51,6 +51,7 @@ for (const { name: variant, language, options } of PHONE_VARIANTS) {
   });
 
   test(`places, map and settings, ${variant}`, async ({ browser, stack }) => {
+    await stack.waitForWeather();
     const phone = await openPhone(browser, stack.previewUrl, options);
     const save = (name: string) => saveScreenshot(phone, variant, name);
     await installGuide(phone, language);

@@ -71,15 +71,6 @@ async function storeTripAndEndedEvent(phone: Page, api: EditorApi, event: ApiSch
   return trip;
 }
 
-/** A worker fetches the weather when it starts, and the tests run no beat that would repeat it. */
-async function loadWeather(stack: Stack): Promise<void> {
-  stack.startProcess('weather');
-  await expect(() => fetch(stack.environment.WEATHER_API_URL)).toPass();
-  await stack.stopProcess('worker');
-  stack.startProcess('worker');
-  await expect(async () => expect((await fetch(`${stack.apiUrl}/weather`)).ok).toBe(true)).toPass();
-}
-
 for (const variant of PHONE_VARIANTS) {
   const { language } = variant;
 
@@ -164,7 +155,7 @@ for (const variant of PHONE_VARIANTS) {
   });
 
   test(`notices, weather, scanner and browser, ${variant.name}`, async ({ browser, stack }) => {
-    await loadWeather(stack);
+    await stack.waitForWeather();
     const { phone, t, pressButton, goBack, scanCode, capture } = await startSession(
       browser,
       stack,

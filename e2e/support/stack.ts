@@ -38,6 +38,7 @@ export class Stack {
     if (existsSync(templateStorage)) {
       cpSync(templateStorage, this.environment.STORAGE_URL, { recursive: true });
     }
+    this.startProcess('weather');
     this.startProcess('worker');
     this.startProcess('mail');
     await this.startApi();
@@ -71,6 +72,11 @@ export class Stack {
       intervals: [200],
       timeout: 60_000,
     });
+  }
+
+  /** The worker fetches the forecast when it starts. */
+  async waitForWeather(): Promise<void> {
+    await expect.poll(async () => (await fetch(`${this.apiUrl}/weather`)).status).toBe(200);
   }
 
   async stop(): Promise<void> {

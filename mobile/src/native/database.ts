@@ -1,29 +1,15 @@
 import { unlink } from '@dr.pogodin/react-native-fs';
-import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
-import createLimiter from 'p-limit';
+import { Mutex } from 'async-mutex';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { DatabaseService, SqlStatement, SqlValue } from '../services/database';
+import type { DatabaseService, SqlValue } from '../services/database';
 import { createDirectory, DATABASE_DIRECTORY } from './offlineDirectory';
 
 const DATABASE_NAME = 'content.db';
 
-/** Prepares each distinct SQL text once, because an install repeats a few of them many times. */
-async function runStatements(database: SQLiteDatabase, statements: SqlStatement[]): Promise<void> {
-  const preparedBySql = new Map<string, SQLiteStatement>();
-  try {
-    for (const { sql, parameters = [] } of statements) {
-      const prepared = preparedBySql.get(sql) ?? (await database.prepareAsync(sql));
-      preparedBySql.set(sql, prepared);
-      await prepared.executeAsync(parameters);
-    }
-  } finally {
-    await Promise.allSettled([...preparedBySql.values()].map(prepared => prepared.finalizeAsync()));
-  }
-}
-
 export function createDatabaseService(): DatabaseService {
   // expo-sqlite runs a concurrent query inside the open transaction, so every call is queued.
-  const runExclusively = createLimiter(1);
+  const mutex = new Mutex();
   let connection: SQLiteDatabase | undefined;
 
   async function getConnection(): Promise<SQLiteDatabase> {
@@ -36,14 +22,18 @@ export function createDatabaseService(): DatabaseService {
 
   return {
     queryRows: <Row>(sql: string, parameters: SqlValue[] = []) =>
-      runExclusively(async () => (await getConnection()).getAllAsync<Row>(sql, parameters)),
+      mutex.runExclusive(async () => (await getConnection()).getAllAsync<Row>(sql, parameters)),
     runTransaction: statements =>
-      runExclusively(async () => {
+      mutex.runExclusive(async () => {
         const database = await getConnection();
-        await database.withTransactionAsync(() => runStatements(database, statements));
+        await database.withTransactionAsync(async () => {
+          for (const { sql, parameters = [] } of statements) {
+            await database.runAsync(sql, parameters);
+          }
+        });
       }),
     deleteDatabase: () =>
-      runExclusively(async () => {
+      mutex.runExclusive(async () => {
         await connection?.closeAsync();
         connection = undefined;
         // Deleting the directory also deletes the journal. unlink rejects on a missing path.

@@ -40,7 +40,13 @@ it('requires every word', () => {
   expect(searchIndex.search('stary bar')).toEqual([]);
 });
 
-it('matches only the start of a word', () => {
+it('finds a long word inside a compound', () => {
+  const compoundIndex = createSearchIndex([{ id: 'mill', text: 'Wassermühle' }]);
+
+  expect(compoundIndex.search('muehle')).toEqual(['mill']);
+});
+
+it('matches a short word only at the start of a word', () => {
   expect(searchIndex.search('lyn')).toEqual([]);
 });
 

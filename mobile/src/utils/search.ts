@@ -4,13 +4,15 @@ export interface SearchEntry {
 }
 
 export interface SearchIndex {
-  /** Returns the ids, in entry order, in which every query word starts a word. */
+  /** Returns the ids, in entry order, in which every query word starts or is part of a word. */
   search(query: string): string[];
 }
 
 const DIACRITICS_AND_APOSTROPHES = /[\u0300-\u036f'’‘ʼ`´]/g;
 /** Spaces and the punctuation of ASCII, Latin-1 and the General Punctuation block. */
 const SEPARATORS = /[\s!-/:-@[-`{-~\u00a0-\u00bf\u2000-\u206f]+/g;
+/** A query word of this length also matches inside a compound, as `muhle` does in Wassermühle. */
+const MIN_INFIX_LENGTH = 5;
 const UMLAUTS = /([aou])\u0308/g;
 
 /** Removes diacritics and punctuation. NFD leaves `ł` and `ß` whole, so they are replaced. */
@@ -36,7 +38,7 @@ function createSearchableText(text: string): string {
 }
 
 /**
- * Creates a prefix search that ignores case, diacritics, punctuation and word order. It scans the
+ * Creates a search that ignores case, diacritics, punctuation and word order. It scans the
  * folded texts: without a JIT, native substring search beats building a token tree in JavaScript.
  */
 export function createSearchIndex(entries: SearchEntry[]): SearchIndex {
@@ -47,8 +49,8 @@ export function createSearchIndex(entries: SearchEntry[]): SearchIndex {
       const words = foldText(decomposeText(query)).split(' ').filter(Boolean);
       let matches = foldedEntries;
       for (const word of words) {
-        const wordStart = ` ${word}`;
-        matches = matches.filter(entry => entry.text.includes(wordStart));
+        const substring = word.length >= MIN_INFIX_LENGTH ? word : ` ${word}`;
+        matches = matches.filter(entry => entry.text.includes(substring));
       }
       return matches.map(entry => entry.id);
     },
