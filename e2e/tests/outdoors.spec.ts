@@ -1,7 +1,7 @@
 import type { ApiSchemas } from '@okolo/common/api';
-import type { MapElement } from '@okolo/dev/preview/MapView';
 import type { Page } from '@playwright/test';
 
+import type { MapElement } from '../../dev/preview/MapView';
 import { installGuide, openTab } from '../support/appSteps';
 import { EditorApi } from '../support/editorApi';
 import { expect, test } from '../support/fixtures';

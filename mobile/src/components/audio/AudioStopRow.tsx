@@ -2,6 +2,7 @@ import { AudioLines, CircleCheck } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useStopPlayback } from '../../hooks/useStopPlayback';
 import { useAppNavigation } from '../../navigation/routes';
 import type { GuideStop } from '../../offline/audioGuide';
@@ -20,6 +21,7 @@ export function AudioStopRow({ stop }: { stop: GuideStop }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowScreen();
   const { isPlaying, togglePlayback } = useStopPlayback(stop);
 
   function openStop() {
@@ -43,6 +45,7 @@ export function AudioStopRow({ stop }: { stop: GuideStop }) {
           <AppText variant="caption" color="mutedText">
             {formatClock(stop.durationSec)}
           </AppText>
+          {isNarrow && <DistanceText target={stop} />}
           {isPlaying && (
             <>
               <Icon icon={AudioLines} size={15} />
@@ -55,7 +58,7 @@ export function AudioStopRow({ stop }: { stop: GuideStop }) {
         <FallbackNote stop={stop} />
         {!stop.isDownloaded && <Badge tone="warning" label={t('audio.needsDownload')} />}
       </View>
-      <DistanceText target={stop} />
+      {!isNarrow && <DistanceText target={stop} />}
     </Card>
   );
 }

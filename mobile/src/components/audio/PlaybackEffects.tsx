@@ -8,7 +8,7 @@ import { useShowSnackbar } from '../../context/SnackbarContext';
 import { useGuideStops } from '../../hooks/useGuideStops';
 import { useTownName } from '../../hooks/useTownName';
 import { startAutoPlay } from '../../lib/autoPlayer';
-import type { PlaybackStore } from '../../lib/playbackStore';
+import { isAudible, type PlaybackStore } from '../../lib/playbackStore';
 import type { GuideStop } from '../../offline/audioGuide';
 
 const isInForeground = () => AppState.currentState !== 'background';
@@ -41,8 +41,10 @@ export function ObsoleteRecordingGuard({ store, loadedStop }: ObsoleteRecordingG
 
   useEffect(() => {
     if (isObsolete) {
+      if (isAudible(store.getState().status)) {
+        showSnackbar({ message: t('audio.playbackStopped') });
+      }
       store.closePlayer();
-      showSnackbar({ message: t('audio.playbackStopped') });
     }
   }, [isObsolete, showSnackbar, store, t]);
   return null;

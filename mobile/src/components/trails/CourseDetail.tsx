@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { SPACING } from '../../styles/theme';
 import type { Course } from '../../utils/course';
@@ -32,6 +33,7 @@ export function CourseDetail({
 }: CourseDetailProps) {
   const styles = useStyles();
   const { localize } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   const { coordinates, elevationsM } = course;
   const title = localize(course.name);
   return (
@@ -41,7 +43,7 @@ export function CourseDetail({
         <CoverPanel>
           <View style={styles.titleRow}>
             <AppText
-              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              variant={isNarrow || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
               style={styles.title}
             >
               {title}

@@ -22,7 +22,7 @@ export function MapPanel({ children, onLayout }: PropsWithChildren<Pick<ViewProp
 
 const useStyles = createStyleHook(({ colors }) => ({
   panel: {
-    maxHeight: '62%',
+    maxHeight: '68%',
     marginTop: 'auto',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useTheme } from '../../context/SettingsContext';
 import type { TrailNetwork, TrailNode } from '../../offline/trailNetwork';
 import type { MapViewHandle } from '../../services/mapView';
 import type { Course } from '../../utils/course';
@@ -42,6 +43,7 @@ export function NetworkMap({
   onSelectNode,
 }: NetworkMapProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const mapRef = useRef<MapViewHandle>(null);
   const isMotionReduced = useReducedMotion();
   const camera = useMemo(() => {
@@ -55,8 +57,8 @@ export function NetworkMap({
       colour: INACTIVE_LINE_COLOR,
       coordinates: geometry,
     }));
-    return createLinesOverlay('segments', lines, 2.5);
-  }, [network]);
+    return createLinesOverlay('segments', lines, 2.5, colors.background);
+  }, [colors, network]);
   const courseOverlay = useMemo(() => createCourseOverlay(course), [course]);
   const junctionsOverlay = useJunctionsOverlay(network.nodes);
   const endpointsOverlay = useMemo(

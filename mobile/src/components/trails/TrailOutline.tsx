@@ -31,7 +31,7 @@ export function TrailOutline({ course }: { course: Course }) {
       >
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           {colorScheme === 'dark' && (
-            <Path d={path} stroke={CASING_COLOR} strokeOpacity={0.6} strokeWidth={5} />
+            <Path d={path} stroke={CASING_COLOR} strokeOpacity={0.2} strokeWidth={7} />
           )}
           <Path d={path} stroke={colour} strokeWidth={3} />
         </G>

@@ -41,13 +41,18 @@ function createLineData(lines: MapLine[]): FeatureCollection {
 }
 
 /** Cased lines, `width` points wide. */
-export function createLinesOverlay(id: string, lines: MapLine[], width: number): MapOverlay {
+export function createLinesOverlay(
+  id: string,
+  lines: MapLine[],
+  width: number,
+  casingColor = CASING_COLOR,
+): MapOverlay {
   const layers: OverlayLayer[] = [
     {
       id: `${id}-casing`,
       type: 'line',
       layout: ROUND_LINE,
-      paint: { 'line-color': CASING_COLOR, 'line-width': width + 3, 'line-opacity': 0.85 },
+      paint: { 'line-color': casingColor, 'line-width': width + 3, 'line-opacity': 0.85 },
     },
     {
       id: `${id}-line`,
@@ -176,6 +181,7 @@ export function createJunctionsOverlay(
 
 /** Keeps the pins at the ends of a line in view. */
 const FIT_MARGIN = 32;
+const ATTRIBUTION_HEIGHT = 16;
 
 /** Returns the camera that shows all of `coordinates` between `insets` that cover the map. */
 export function createFittingCamera(
@@ -192,7 +198,7 @@ export function createFittingCamera(
   const padding = {
     top: FIT_MARGIN + (insets.top ?? 0),
     right: FIT_MARGIN,
-    bottom: FIT_MARGIN + (insets.bottom ?? 0),
+    bottom: FIT_MARGIN + ATTRIBUTION_HEIGHT + (insets.bottom ?? 0),
     left: FIT_MARGIN,
   };
   return { bounds: [west, south, east, north], padding };
