@@ -62,6 +62,19 @@ export default defineConfig(
   // A jest.mock factory runs before the imports, so it has to call require.
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['dev/preview/public/*.js'], languageOptions: { globals: globals.serviceworker } },
+  {
+    files: ['mobile/**', 'common/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        ...['date-fns', 'date-fns/locale', 'lucide-react-native'].map(name => ({
+          name,
+          allowTypeImports: true,
+          message: 'Import by subpath: Metro would bundle and evaluate the whole package.',
+        })),
+      ],
+    },
+  },
   restrictImports(['common/**', 'console/**', 'mobile/**']),
   restrictImports(['mobile/App.tsx', 'mobile/src/!(native)/**'], NATIVE_IMPORTS),
   restrictImports(

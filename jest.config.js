@@ -11,6 +11,7 @@ const transformedPackages = [
   '@maplibre',
   '@notifee',
   'expo',
+  'lucide-react-native',
   'standard-navigation',
   'uuid',
 ];
@@ -32,9 +33,6 @@ module.exports = {
       testMatch: ['**/*.test.ts?(x)'],
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/mobile/jest.setup.js'],
-      moduleNameMapper: {
-        '^lucide-react-native$': require.resolve('lucide-react-native'),
-      },
     },
     {
       ...sharedOptions,

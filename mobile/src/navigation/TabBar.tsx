@@ -1,5 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { CalendarDays, House, type LucideIcon, Map, MapPin, Route } from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import House from 'lucide-react-native/icons/house';
+import Map from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Headphones } from 'lucide-react-native';
+import Headphones from 'lucide-react-native/icons/headphones';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

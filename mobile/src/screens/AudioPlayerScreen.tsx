@@ -1,4 +1,4 @@
-import { HeadphoneOff } from 'lucide-react-native';
+import HeadphoneOff from 'lucide-react-native/icons/headphone-off';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,5 @@
-import { Globe, WifiOff } from 'lucide-react-native';
+import Globe from 'lucide-react-native/icons/globe';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';

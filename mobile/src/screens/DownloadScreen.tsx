@@ -1,4 +1,6 @@
-import { Hourglass, TriangleAlert, WifiOff } from 'lucide-react-native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,6 @@
 import type { ApiSchemas } from '@okolo/common/api';
-import { Clock, MapPin } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { CloudDownload } from 'lucide-react-native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

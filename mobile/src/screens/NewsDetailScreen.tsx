@@ -1,5 +1,5 @@
 import type { ApiSchemas } from '@okolo/common/api';
-import { Newspaper } from 'lucide-react-native';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/common/AppText';

@@ -1,4 +1,5 @@
-import { CloudOff, Megaphone } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 
 import { CardList } from '../components/common/CardList';

@@ -1,4 +1,7 @@
-import { Clock, type LucideIcon, MapPin, MapPinOff } from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,5 @@
-import { MapPin, SearchX } from 'lucide-react-native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,5 @@
-import { CalendarHeart, CalendarX } from 'lucide-react-native';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../components/common/Screen';

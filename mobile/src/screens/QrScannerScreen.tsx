@@ -1,4 +1,5 @@
-import { CameraOff, ScanQrCode } from 'lucide-react-native';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,7 @@
 import { type Language, LANGUAGE_NAMES } from '@okolo/common/localized';
-import { Info, Languages, ScrollText } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import Languages from 'lucide-react-native/icons/languages';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';

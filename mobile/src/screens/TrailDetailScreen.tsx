@@ -1,4 +1,4 @@
-import { RouteOff } from 'lucide-react-native';
+import RouteOff from 'lucide-react-native/icons/route-off';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../components/common/AppText';

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { Route, Waypoints } from 'lucide-react-native';
+import Route from 'lucide-react-native/icons/route';
+import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

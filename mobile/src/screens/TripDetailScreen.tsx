@@ -1,5 +1,8 @@
 import { parseTownTime } from '@okolo/common/townTime';
-import { CalendarDays, RouteOff, Shuffle, Trash2 } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import Trash2 from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,7 @@
-import { ArrowUpDown, Eraser, RouteOff, Waypoints } from 'lucide-react-native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Eraser from 'lucide-react-native/icons/eraser';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

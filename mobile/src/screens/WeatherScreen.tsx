@@ -1,4 +1,6 @@
-import { CloudOff, History, WifiOff } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 

@@ -1,4 +1,6 @@
-import { CloudDownload, TriangleAlert, WifiOff } from 'lucide-react-native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
 import { useInstallActions, useInstallState } from '../../context/InstallContext';

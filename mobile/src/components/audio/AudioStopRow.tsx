@@ -1,4 +1,5 @@
-import { AudioLines, CircleCheck } from 'lucide-react-native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { Headphones } from 'lucide-react-native';
+import Headphones from 'lucide-react-native/icons/headphones';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

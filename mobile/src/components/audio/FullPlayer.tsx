@@ -1,4 +1,5 @@
-import { Headphones, MapPin } from 'lucide-react-native';
+import Headphones from 'lucide-react-native/icons/headphones';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { Headphones } from 'lucide-react-native';
+import Headphones from 'lucide-react-native/icons/headphones';
 
 import type { GuideStop } from '../../offline/audioGuide';
 import { RADIUS } from '../../styles/theme';

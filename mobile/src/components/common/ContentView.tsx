@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { CloudDownload, TriangleAlert } from 'lucide-react-native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,6 @@
-import { CloudAlert, RotateCw, WifiOff } from 'lucide-react-native';
+import CloudAlert from 'lucide-react-native/icons/cloud-exclamation-point';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,8 @@
-import { CircleCheck, CircleDashed, Headphones, Image, Map } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Image from 'lucide-react-native/icons/image';
+import Map from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

@@ -1,4 +1,5 @@
-import { CloudDownload, TriangleAlert } from 'lucide-react-native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

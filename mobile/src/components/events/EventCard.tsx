@@ -1,6 +1,7 @@
 import type { ApiSchemas } from '@okolo/common/api';
 import { getTownDay } from '@okolo/common/townTime';
-import { CalendarCheck, CalendarPlus } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

@@ -1,5 +1,5 @@
 import type { ApiSchemas } from '@okolo/common/api';
-import { CalendarDays } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,5 @@
 import type { ApiSchemas } from '@okolo/common/api';
-import { Newspaper } from 'lucide-react-native';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

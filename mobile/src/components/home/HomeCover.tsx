@@ -1,4 +1,5 @@
-import { Landmark, Settings } from 'lucide-react-native';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -1,14 +1,12 @@
-import {
-  CalendarDays,
-  CloudSun,
-  Headphones,
-  type LucideIcon,
-  Map,
-  MapPin,
-  Newspaper,
-  Route,
-  ScanQrCode,
-} from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Map from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Route from 'lucide-react-native/icons/route';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 

@@ -1,5 +1,7 @@
 import { isInsideBounds } from '@okolo/common/geo';
-import { Locate, LocateFixed, LocateOff } from 'lucide-react-native';
+import Locate from 'lucide-react-native/icons/locate';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import { type RefObject, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

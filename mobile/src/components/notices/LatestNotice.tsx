@@ -1,4 +1,4 @@
-import { Megaphone } from 'lucide-react-native';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 

@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '@okolo/common/api';
 import { CommonActions } from '@react-navigation/native';
-import { Megaphone } from 'lucide-react-native';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

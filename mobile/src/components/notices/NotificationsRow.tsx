@@ -1,4 +1,5 @@
-import { Bell, BellOff } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';

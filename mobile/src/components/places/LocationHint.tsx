@@ -1,4 +1,5 @@
-import { LocateFixed, LocateOff } from 'lucide-react-native';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
 
 import { useLocationAccess } from '../../hooks/useLocationAccess';

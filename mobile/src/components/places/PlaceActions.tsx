@@ -1,4 +1,6 @@
-import { Globe, Map, Phone } from 'lucide-react-native';
+import Globe from 'lucide-react-native/icons/globe';
+import Map from 'lucide-react-native/icons/map';
+import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

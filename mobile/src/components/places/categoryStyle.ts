@@ -1,14 +1,12 @@
 import type { CategoryKey } from '@okolo/common/categories';
 import { CATEGORY_COLORS } from '@okolo/common/colors';
-import {
-  BedDouble,
-  Drama,
-  Info,
-  Landmark,
-  type LucideIcon,
-  Trees,
-  Utensils,
-} from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Drama from 'lucide-react-native/icons/drama';
+import Info from 'lucide-react-native/icons/info';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Trees from 'lucide-react-native/icons/trees';
+import Utensils from 'lucide-react-native/icons/utensils';
 
 import { useTheme } from '../../context/SettingsContext';
 

@@ -1,4 +1,5 @@
-import { CalendarCheck, CalendarPlus } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../common/Button';

@@ -1,5 +1,10 @@
 import { getTownDay } from '@okolo/common/townTime';
-import { Bell, BellRing, CalendarDays, Newspaper, Route, X } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Route from 'lucide-react-native/icons/route';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,5 +1,6 @@
 import { type Language, LANGUAGE_NAMES, LANGUAGES } from '@okolo/common/localized';
-import { Circle, CircleCheck } from 'lucide-react-native';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 
 import { useLanguage } from '../../context/SettingsContext';

@@ -1,4 +1,7 @@
-import { CloudDownload, HardDrive, Package, Trash2 } from 'lucide-react-native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Package from 'lucide-react-native/icons/package';
+import Trash2 from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

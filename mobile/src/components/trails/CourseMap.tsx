@@ -1,4 +1,4 @@
-import { Maximize2 } from 'lucide-react-native';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

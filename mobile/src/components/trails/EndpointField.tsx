@@ -1,4 +1,5 @@
-import { Flag, Footprints } from 'lucide-react-native';
+import Flag from 'lucide-react-native/icons/flag';
+import Footprints from 'lucide-react-native/icons/footprints';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

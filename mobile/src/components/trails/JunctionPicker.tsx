@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@okolo/common/localized';
 import { FlashList } from '@shopify/flash-list';
-import { SearchX, Signpost } from 'lucide-react-native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Signpost from 'lucide-react-native/icons/signpost';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

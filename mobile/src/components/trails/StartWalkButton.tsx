@@ -1,4 +1,5 @@
-import { Footprints, MapPinOff } from 'lucide-react-native';
+import Footprints from 'lucide-react-native/icons/footprints';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';

@@ -1,4 +1,4 @@
-import { CalendarPlus } from 'lucide-react-native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

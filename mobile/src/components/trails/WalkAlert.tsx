@@ -1,4 +1,7 @@
-import { type LucideIcon, MapPinOff, SatelliteDish, TriangleAlert } from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
+import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';

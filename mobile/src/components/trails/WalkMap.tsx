@@ -1,6 +1,6 @@
 import { isInsideBounds } from '@okolo/common/geo';
 import type { LatLon } from '@okolo/common/trailGeometry';
-import { LocateFixed } from 'lucide-react-native';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

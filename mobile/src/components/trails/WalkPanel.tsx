@@ -1,4 +1,6 @@
-import { ArrowLeftRight, Flag, Signpost } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Flag from 'lucide-react-native/icons/flag';
+import Signpost from 'lucide-react-native/icons/signpost';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,16 +1,14 @@
 import type { ApiSchemas } from '@okolo/common/api';
 import type { ColorScheme } from '@okolo/common/colors';
-import {
-  Cloud,
-  CloudDrizzle,
-  CloudFog,
-  CloudLightning,
-  CloudRain,
-  CloudSnow,
-  CloudSun,
-  type LucideIcon,
-  Sun,
-} from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import Cloud from 'lucide-react-native/icons/cloud';
+import CloudDrizzle from 'lucide-react-native/icons/cloud-drizzle';
+import CloudFog from 'lucide-react-native/icons/cloud-fog';
+import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import CloudSnow from 'lucide-react-native/icons/cloud-snow';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Sun from 'lucide-react-native/icons/sun';
 import { View } from 'react-native';
 
 import { useTheme } from '../../context/SettingsContext';

@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '@okolo/common/api';
 import { getTownDay } from '@okolo/common/townTime';
-import { Wind } from 'lucide-react-native';
+import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,6 +1,7 @@
 import type { ApiSchemas } from '@okolo/common/api';
 import { getTownDay } from '@okolo/common/townTime';
-import { ChevronRight, CloudOff } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
