@@ -3,11 +3,17 @@ import { NavigationType, useBeforeUnload, useBlocker } from 'react-router';
 
 import { ConfirmDialog } from '../common/Dialog';
 
+interface UnsavedChangesGuardProps {
+  hasChanges: boolean;
+  /** A change within the page, such as another selection, that needs the same confirmation. */
+  blockedChange?: { proceed: () => void; cancel: () => void } | null;
+}
+
 /**
  * Asks before the editor leaves a page with unsaved changes. A navigation with `replace: true`
  * is not blocked, so a form can redirect after it has saved or deleted its record.
  */
-export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
+export function UnsavedChangesGuard({ hasChanges, blockedChange }: UnsavedChangesGuardProps) {
   const { t } = useTranslation();
   const blocker = useBlocker(
     ({ currentLocation, nextLocation, historyAction }) =>
@@ -21,7 +27,11 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
     }
   });
 
-  if (blocker.state !== 'blocked') {
+  const blockedAction =
+    blocker.state === 'blocked'
+      ? { proceed: blocker.proceed, cancel: blocker.reset }
+      : blockedChange;
+  if (!blockedAction) {
     return null;
   }
   return (
@@ -30,8 +40,8 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
       confirmLabel={t('unsavedChanges.leave')}
       cancelLabel={t('unsavedChanges.stay')}
       isDestructive
-      onConfirm={blocker.proceed}
-      onClose={blocker.reset}
+      onConfirm={blockedAction.proceed}
+      onClose={blockedAction.cancel}
     >
       {t('unsavedChanges.message')}
     </ConfirmDialog>
