@@ -96,8 +96,9 @@ export async function revokeSessions(stack: Stack, role: Role): Promise<void> {
   await api.send('PUT', '/auth/password', { currentPassword: password, password });
 }
 
-/** Waits until the page has its heading and nothing on it is loading. */
+/** Waits until the page has its heading, nothing on it is loading and its maps are drawn. */
 export async function waitForConsolePage(page: Page): Promise<void> {
   await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: /Loading|Wczytywanie/ })).toHaveCount(0);
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
 }

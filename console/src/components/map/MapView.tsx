@@ -32,9 +32,14 @@ export function MapView(props: MapViewProps) {
   const colorScheme = useColorScheme();
   const baseMapQuery = useBaseMap();
   const townQuery = useTown();
+  const isFetched = baseMapQuery.isFetched && townQuery.isFetched;
   return (
-    <div className={clsx(styles.frame, props.className)} style={{ height: props.height ?? 280 }}>
-      {baseMapQuery.isFetched && townQuery.isFetched && (
+    <div
+      className={clsx(styles.frame, props.className)}
+      style={{ height: props.height ?? 280 }}
+      aria-busy={!isFetched}
+    >
+      {isFetched && (
         // Replacing a style would drop the children's layers, so a new style gets a new map.
         <MapCanvas key={`${colorScheme} ${baseMapQuery.data?.tilePackUrl}`} {...props} />
       )}
@@ -51,6 +56,7 @@ function MapCanvas({ label, initialBounds, children }: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
   const [isUnavailable, setIsUnavailable] = useState(false);
+  const [isIdle, setIsIdle] = useState(false);
 
   const mountMap = useEffectEvent((container: HTMLElement) => {
     try {
@@ -74,6 +80,9 @@ function MapCanvas({ label, initialBounds, children }: MapViewProps) {
     const container = containerRef.current!.appendChild(document.createElement('div'));
     const map = mountMap(container);
     map?.once('style.load', () => setLoadedMap(map));
+    map?.on('dataloading', () => setIsIdle(false));
+    map?.on('movestart', () => setIsIdle(false));
+    map?.on('idle', () => setIsIdle(true));
     return () => {
       container.remove();
       // React cleans up a parent before its children, which still need the map.
@@ -83,7 +92,7 @@ function MapCanvas({ label, initialBounds, children }: MapViewProps) {
 
   return (
     <>
-      <div ref={containerRef} className={styles.canvas} />
+      <div ref={containerRef} className={styles.canvas} aria-busy={!isIdle && !isUnavailable} />
       {isUnavailable && <p className={styles.notice}>{t('map.unavailable')}</p>}
       {!isUnavailable && baseMap === null && <p className={styles.notice}>{t('map.noBaseMap')}</p>}
       {loadedMap && <MapContext value={loadedMap}>{children}</MapContext>}
