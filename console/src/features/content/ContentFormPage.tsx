@@ -1,7 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useParams } from 'react-router';
 
 import { QueryView } from '../../components/common/StateViews';
 import { NotFoundPage } from '../../components/layout/StatusPages';
@@ -9,6 +7,7 @@ import { getOptionalJson } from '../../lib/apiClient';
 import { LOAD_ONCE_OPTIONS } from '../../lib/queryClient';
 import { ContentForm, type ContentFormProps } from './ContentForm';
 import type { ContentItem } from './contentType';
+import { useFormSource } from './useFormSource';
 
 type ContentFormPageProps<Item extends ContentItem, Values extends FieldValues> = Omit<
   ContentFormProps<Item, Values>,
@@ -19,30 +18,25 @@ type ContentFormPageProps<Item extends ContentItem, Values extends FieldValues> 
 export function ContentFormPage<Item extends ContentItem, Values extends FieldValues>(
   props: ContentFormPageProps<Item, Values>,
 ) {
-  const { itemId } = useParams();
-  const [reloadCount, setReloadCount] = useState(0);
-  const reloadItem = () => setReloadCount(reloadCount + 1);
-  const isNew = itemId === 'new';
+  const { sourceId, reloadCount, reloadItem } = useFormSource();
+  const isNew = sourceId === 'new';
   const itemQuery = useQuery({
-    queryKey: [props.type.path, 'item', itemId, reloadCount],
-    queryFn: () => getOptionalJson<Item>(`${props.type.path}/${itemId}`),
+    queryKey: [props.type.path, 'item', sourceId, reloadCount],
+    queryFn: () => getOptionalJson<Item>(`${props.type.path}/${sourceId}`),
     enabled: !isNew,
     ...LOAD_ONCE_OPTIONS,
   });
 
   if (isNew) {
-    return <ContentForm {...props} initialItem={undefined} onReload={reloadItem} />;
+    return (
+      <ContentForm key={reloadCount} {...props} initialItem={undefined} onReload={reloadItem} />
+    );
   }
   return (
     <QueryView query={itemQuery}>
       {item =>
         item ? (
-          <ContentForm
-            key={`${item.id} ${reloadCount}`}
-            {...props}
-            initialItem={item}
-            onReload={reloadItem}
-          />
+          <ContentForm key={reloadCount} {...props} initialItem={item} onReload={reloadItem} />
         ) : (
           <NotFoundPage />
         )

@@ -13,6 +13,7 @@ import { toast } from 'sonner';
 
 import { apiClient, getOptionalJson, postJson, putJson } from '../../lib/apiClient';
 import { applyFieldErrors } from '../../lib/apiErrors';
+import { applySavedValues } from '../../lib/applySavedValues';
 import type { ContentItem, ContentStatus, ContentType } from './contentType';
 
 export interface ContentFormOptions<Item extends ContentItem, Values extends FieldValues> {
@@ -56,13 +57,10 @@ export function useContentForm<Item extends ContentItem, Values extends FieldVal
         ? putJson<Item>(itemPath, { ...input, revision: baseItem.revision })
         : postJson<Item>(type.path, input);
     },
-    onSuccess: item => {
+    onSuccess: (item, { values }) => {
       toast.success(t(`form.saved.${item.status}`));
       setSavedItem(item);
-      form.reset(createValues(item));
-      if (item.id !== savedItem?.id) {
-        void navigate(`${type.path}/${item.id}`, { replace: true });
-      }
+      applySavedValues(form, values, createValues(item));
     },
     onError: error => applyFieldErrors(form, error),
   });
@@ -75,11 +73,23 @@ export function useContentForm<Item extends ContentItem, Values extends FieldVal
     },
   });
 
+  function redirectToCreatedItem(item: Item): void {
+    if (item.id !== savedItem?.id) {
+      void navigate(`${type.path}/${item.id}`, { replace: true, preventScrollReset: true });
+    }
+  }
+
   function saveItem(status: ContentStatus, { shouldOverwrite = false } = {}): void {
     saveMutation.reset();
     form.clearErrors();
     form.setValue('status' as Path<Values>, status as PathValue<Values, Path<Values>>);
-    void form.handleSubmit(values => saveMutation.mutate({ values, status, shouldOverwrite }))();
+    void form.handleSubmit(values =>
+      // A callback passed to `mutate` is skipped if the editor has left the page meanwhile.
+      saveMutation.mutate(
+        { values, status, shouldOverwrite },
+        { onSuccess: redirectToCreatedItem },
+      ),
+    )();
   }
 
   return { form, savedItem, saveItem, saveMutation, deleteMutation };

@@ -20,6 +20,7 @@ import { useIsUploading } from '../../hooks/useMediaUpload';
 import { useBaseMap } from '../../hooks/useTown';
 import { getJson, putJson } from '../../lib/apiClient';
 import { applyFieldErrors } from '../../lib/apiErrors';
+import { applySavedValues } from '../../lib/applySavedValues';
 import { LOAD_ONCE_OPTIONS } from '../../lib/queryClient';
 import { TownAreaCard } from './TownAreaCard';
 import { toFormValues, toInput, type Town, type TownValues } from './townValues';
@@ -63,10 +64,10 @@ function TownForm({ initialTown, onReload }: { initialTown: Town; onReload: () =
       const { revision } = shouldOverwrite ? await getJson<Town>('/town') : savedTown;
       return putJson<Town>('/town', toInput(values, revision));
     },
-    onSuccess: town => {
+    onSuccess: (town, { values }) => {
       toast.success(t('saved'));
       setSavedTown(town);
-      form.reset(toFormValues(town));
+      applySavedValues(form, values, toFormValues(town));
     },
     onError: error => applyFieldErrors(form, error),
   });
