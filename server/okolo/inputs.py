@@ -1,6 +1,7 @@
 """Request fields and schemas that several features share. Their errors are stable codes."""
 
 import re
+import unicodedata
 from datetime import UTC, datetime
 from typing import Any
 
@@ -36,6 +37,11 @@ def require_non_empty() -> validate.Length:
 def clean_text(text: str) -> str:
     """Trim `text` and replace the control characters that word processors paste."""
     return UNSTORABLE_CHARACTERS.sub(" ", text).strip()
+
+
+def remove_invisible_characters(text: str) -> str:
+    """Remove the zero-width and direction marks that a copied address or number can carry."""
+    return "".join(character for character in text if unicodedata.category(character) != "Cf")
 
 
 class Text(fields.String):

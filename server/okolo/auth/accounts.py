@@ -10,13 +10,14 @@ from sqlalchemy import select
 from okolo.auth.models import Editor, Role
 from okolo.errors import ApiError, FieldError
 from okolo.extensions import db
+from okolo.inputs import remove_invisible_characters
 from okolo.locks import lock_transaction
 
 password_hasher = PasswordHasher()
 
 
 def normalize_email(email: str) -> str:
-    return email.strip().lower()
+    return remove_invisible_characters(email).strip().lower()
 
 
 def find_editor(email: str) -> Editor | None:

@@ -47,6 +47,10 @@ def _create_password_field(min_length: int) -> fields.String:
     )
 
 
+def _create_display_name_field() -> Text:
+    return Text(required=True, validate=[require_non_empty(), limit_length(MAX_NAME_LENGTH)])
+
+
 class EditorSchema(EditableRecordSchema):
     email = fields.String()
     display_name = fields.String()
@@ -82,15 +86,11 @@ class ChangePasswordInputSchema(NewPasswordInputSchema):
 
 
 class EditorInputSchema(EmailInputSchema):
-    display_name = Text(
-        required=True, validate=[require_non_empty(), limit_length(MAX_NAME_LENGTH)]
-    )
+    display_name = _create_display_name_field()
     role = fields.Enum(Role, by_value=True, load_default=Role.EDITOR)
 
 
 class EditorUpdateInputSchema(RevisionInputSchema):
-    display_name = Text(
-        required=True, validate=[require_non_empty(), limit_length(MAX_NAME_LENGTH)]
-    )
+    display_name = _create_display_name_field()
     role = fields.Enum(Role, by_value=True, required=True)
     is_active = fields.Boolean(required=True)

@@ -16,7 +16,7 @@ from okolo.database import get_current_time
 from okolo.errors import ApiError
 from okolo.extensions import celery, mail
 
-# Flask-Mail sets no socket timeout, so the task's limit is the only one.
+# Flask-Mail sets no socket timeout, so only the task's time limit ends a stalled send.
 SMTP_TIME_LIMIT_SEC = 30
 
 logger = logging.getLogger(__name__)

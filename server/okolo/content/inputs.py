@@ -1,12 +1,12 @@
 """Request schemas of the town and its content."""
 
-import re
 from functools import cache
 from typing import Any
 from zoneinfo import available_timezones
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
+from okolo.content.contacts import PhoneNumber, WebAddress
 from okolo.content.models import DEFAULT_TRIGGER_RADIUS_M, CategoryKey, EventCategory
 from okolo.content.queries import get_town
 from okolo.database import get_current_time
@@ -29,38 +29,10 @@ from okolo.media.models import AssetKind
 from okolo.schemas import InputSchema
 
 MAX_PHOTO_COUNT = 20
-MAX_URL_LENGTH = 2_000
-PHONE_PATTERN = re.compile(r"\+?[\d\s()./-]{3,40}")
-# Lets a sight lie somewhat off the map, but catches swapped or mistyped coordinates.
+# Admits a position slightly outside the bounds, but rejects swapped or mistyped coordinates.
 TOWN_MARGIN_DEG = 0.5
 # Web Mercator tiles end at this latitude.
 MAX_MAP_LATITUDE = 85
-
-
-class PhoneNumber(fields.Field[str | None]):
-    """Loads '' as None."""
-
-    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str | None:
-        phone = Text().deserialize(value)
-        if phone and not PHONE_PATTERN.fullmatch(phone):
-            raise ValidationError("invalid_phone")
-        return phone or None
-
-
-class WebAddress(fields.Field[str | None]):
-    """Loads an http or https URL, an address without a scheme as https, and '' as None."""
-
-    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str | None:
-        address = Text(validate=limit_length(MAX_URL_LENGTH)).deserialize(value)
-        if not address:
-            return None
-        scheme, separator, remainder = address.partition("://")
-        url = f"{scheme.lower()}://{remainder}" if separator else f"https://{address}"
-        validate.URL(schemes={"http", "https"}, error="invalid_url")(url)
-        # With the added scheme, `mailto:anna@example.org` would pass as a URL with credentials.
-        if "@" in url.split("/")[2]:
-            raise ValidationError("invalid_url")
-        return url
 
 
 def _create_photo_field(data_key: str) -> UploadedAsset:

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 
 from marshmallow import ValidationError, fields
 
-from okolo.content.inputs import PhoneNumber, WebAddress
+from okolo.content.contacts import PhoneNumber, WebAddress
 from okolo.inputs import MAX_SUMMARY_LENGTH
 from okolo.osm_import.elements import PointElement
 from okolo.osm_import.opening_hours import translate_opening_hours

@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 from babel.dates import format_date, format_interval, format_time
 from flask import Response, render_template, request
 
+from okolo.content.contacts import extract_dial_string
 from okolo.content.models import Event, Place
 from okolo.content.queries import get_town, list_categories, select_published_places
 from okolo.extensions import db
@@ -53,6 +54,7 @@ def _create_place_context(place: Place, language: str) -> dict[str, Any]:
     )
     return {
         "place": presenter.present_place(place),
+        "dial_string": extract_dial_string(place.phone or ""),
         "is_from_osm": place.osm_id is not None,
         "category_names": {
             category.id: presenter.localize_text(category.name) for category in list_categories()

@@ -77,7 +77,7 @@ def test_invited_admin_does_not_replace_the_last_admin(admin_client, admin):
     assert update_editor(admin_client, admin, role="editor").json["code"] == "last_admin"
 
 
-def test_admin_can_step_down_when_another_remains(admin_client, admin):
+def test_admin_can_be_demoted_when_another_remains(admin_client, admin):
     create_editor(role=Role.ADMIN)
 
     assert update_editor(admin_client, admin, role="editor").json["role"] == "editor"

@@ -16,10 +16,11 @@ def test_sign_in_returns_a_working_token(client):
     assert get_own_account(client, token).json["email"] == EMAIL
 
 
-def test_sign_in_ignores_case_and_spaces_in_the_address(client):
+@pytest.mark.parametrize("email", [" Anna@Example.org", "\u200banna@example.org\xa0"])
+def test_sign_in_ignores_case_and_spaces_in_the_address(client, email):
     create_account()
 
-    assert sign_in(client, email=" Anna@Example.org").status_code == 200
+    assert sign_in(client, email=email).status_code == 200
 
 
 def test_unknown_address_and_wrong_password_get_the_same_answer(client):
@@ -70,8 +71,6 @@ def test_link_token_is_not_a_session_token(client, editor):
 
 def test_token_signed_with_another_key_is_refused(client, editor):
     claims = {"sub": str(editor.id), "aud": "session", "ver": editor.token_version}
+    token = jwt.encode(claims, jwt.Key.load("k" * 32, "HS256"))
 
-    assert (
-        get_own_account(client, jwt.encode(claims, jwt.Key.load("k" * 32, "HS256"))).status_code
-        == 401
-    )
+    assert get_own_account(client, token).status_code == 401

@@ -13,6 +13,9 @@ def post_place(client, **values):
         ("www.example.org", "https://www.example.org"),
         (" HTTP://example.org/Menu ", "http://example.org/Menu"),
         ("łąka.pl/żubr", "https://łąka.pl/żubr"),
+        ("\u200bexample.org", "https://example.org"),
+        ("example.org/r?u=https://example.com", "https://example.org/r?u=https://example.com"),
+        ("example.org?to=anna@example.org", "https://example.org?to=anna@example.org"),
         ("", None),
     ],
 )
@@ -29,6 +32,20 @@ def test_website_that_is_no_web_address_is_rejected(editor_client, website):
 
 
 @pytest.mark.parametrize(
+    ("phone", "expected"),
+    [
+        ("(+48) 75 123 45 67", "+48 75 123 45 67"),
+        ("\u202a+48\xa075\u2011123\u201345\u202c", "+48 75-123-45"),
+        ("75 123 45 67 wew. 12", "75 123 45 67 wew. 12"),
+        ("tel. 75 123 45 67,\n601 234 567", "tel. 75 123 45 67, 601 234 567"),
+        (" ", None),
+    ],
+)
+def test_phone_is_normalized(editor_client, phone, expected):
+    assert post_place(editor_client, phone=phone).json["phone"] == expected
+
+
+@pytest.mark.parametrize(
     ("values", "expected_fields"),
     [
         ({"lat": None}, {"lat": ["required"]}),
@@ -37,6 +54,7 @@ def test_website_that_is_no_web_address_is_rejected(editor_client, website):
         ({"name": {"de": "x" * 201}}, {"name.de": ["too_long"]}),
         ({"name": "Ratusz"}, {"name": ["invalid"]}),
         ({"phone": "call us"}, {"phone": ["invalid_phone"]}),
+        ({"phone": "..."}, {"phone": ["invalid_phone"]}),
         ({"photoUrls": ["https://example.org/a.jpg"]}, {"photoUrls.0": ["unknown_asset"]}),
         ({"photoUrls": [""]}, {"photoUrls.0": ["unknown_asset"]}),
     ],

@@ -97,6 +97,14 @@ def test_markup_in_text_stays_text(client):
     assert (page.findtext(".//h1"), page.xpath("//script")) == (text, [])
 
 
+@pytest.mark.parametrize(
+    ("phone", "expected_url"),
+    [("+49 (0)6221 58-44", "tel:+4962215844"), ("75 123 45 67 wew. 12", "tel:751234567")],
+)
+def test_call_link_dials_the_first_number(client, phone, expected_url):
+    assert expected_url in get_page(client, create_place(phone=phone)).xpath("//a/@href")
+
+
 def test_imported_place_credits_openstreetmap(client):
     assert "OpenStreetMap" in get_page(client, create_place(osm_id="node/1")).text_content()
 

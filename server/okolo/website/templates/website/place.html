@@ -57,6 +57,9 @@
     {% if place.address_text %}
     {% call render_fact("address", labels.address) %}{{ place.address_text }}{% endcall %}
     {% endif %}
+    {% if place.phone %}
+    {% call render_fact("phone", labels.phone) %}{{ place.phone }}{% endcall %}
+    {% endif %}
     {% call render_fact("compass", labels.coordinates) -%}
     {{ "%.5f, %.5f" | format(place.lat, place.lon) }}
     {%- endcall %}
@@ -65,7 +68,7 @@
   {% if place.phone or place.website %}
   <p class="actions">
     {% if place.phone %}
-    <a href="tel:{{ place.phone | replace(' ', '') }}">{{ render_icon("phone") }}{{ labels.call }}</a>
+    <a href="tel:{{ dial_string }}">{{ render_icon("phone") }}{{ labels.call }}</a>
     {% endif %}
     {% if place.website %}
     <a href="{{ place.website }}">{{ render_icon("globe") }}{{ labels.website }}</a>
