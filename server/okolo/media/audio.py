@@ -2,6 +2,7 @@
 
 import itertools
 from collections.abc import Iterable, Iterator
+from contextlib import suppress
 from fractions import Fraction
 from pathlib import Path
 
@@ -42,17 +43,34 @@ def _decode_mono(source: InputContainer) -> Iterator[av.AudioFrame]:
         raise _create_invalid_audio_error()
     _check_duration((source.duration or 0) / av.time_base)
 
-    resampler = av.AudioResampler("fltp", "mono", SAMPLE_RATE)
     sample_count = 0
-    for decoded_frame in itertools.chain(source.decode(audio=0), [None]):
-        for frame in resampler.resample(decoded_frame):
-            frame.pts, frame.time_base = sample_count, Fraction(1, SAMPLE_RATE)
-            sample_count += frame.samples
-            # The header's duration can be absent or wrong.
-            _check_duration(sample_count / SAMPLE_RATE)
-            yield frame
+    for frame in _resample_to_mono(_decode_frames(source)):
+        frame.pts, frame.time_base = sample_count, Fraction(1, SAMPLE_RATE)
+        sample_count += frame.samples
+        # The header's duration can be absent or wrong.
+        _check_duration(sample_count / SAMPLE_RATE)
+        yield frame
     if sample_count == 0:
         raise _create_invalid_audio_error()
+
+
+def _decode_frames(source: InputContainer) -> Iterator[av.AudioFrame]:
+    """Skip undecodable packets, as players do: concatenated MP3s have tags between frames."""
+    for packet in source.demux(source.streams.audio[0]):
+        with suppress(av.InvalidDataError):
+            yield from packet.decode()
+
+
+def _resample_to_mono(frames: Iterable[av.AudioFrame]) -> Iterator[av.AudioFrame]:
+    # A resampler accepts one input format, but the parts of a concatenated file can differ.
+    for _format, same_format_frames in itertools.groupby(frames, _get_frame_format):
+        resampler = av.AudioResampler("fltp", "mono", SAMPLE_RATE)
+        for frame in itertools.chain(same_format_frames, [None]):
+            yield from resampler.resample(frame)
+
+
+def _get_frame_format(frame: av.AudioFrame) -> tuple[str, str, int]:
+    return frame.format.name, frame.layout.name, frame.sample_rate
 
 
 def _normalize_loudness(frames: Iterable[av.AudioFrame]) -> Iterator[av.AudioFrame]:

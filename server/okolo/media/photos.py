@@ -1,4 +1,4 @@
-"""Turns an uploaded picture into an upright sRGB JPEG and a thumbnail, both without metadata."""
+"""Turns an uploaded image into an upright sRGB JPEG and a thumbnail, both without metadata."""
 
 import io
 from pathlib import Path
@@ -15,7 +15,7 @@ MAX_PHOTO_BYTES = 40 * MEGABYTE
 MAX_MEGAPIXELS = 120
 DETAIL_SIZE_PX = 1600
 THUMBNAIL_SIZE_PX = 480
-# The two differ, so that even a tiny picture gives two files and each asset has one kind.
+# The two differ, so that even a tiny image gives two files and each asset has one kind.
 DETAIL_QUALITY = 80
 THUMBNAIL_QUALITY = 75
 ACCEPTED_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP", "TIFF", "GIF")
@@ -28,7 +28,7 @@ Image.MAX_IMAGE_PIXELS = MAX_MEGAPIXELS * 1_000_000
 
 
 def is_photo(path: Path) -> bool:
-    """Tell from the file's header whether `store_photo` is the one to accept or refuse it."""
+    """Return True if the header of `path` is that of one of ACCEPTED_FORMATS."""
     try:
         Image.open(path, formats=ACCEPTED_FORMATS).close()
     except Image.DecompressionBombError:
@@ -39,7 +39,7 @@ def is_photo(path: Path) -> bool:
 
 
 def store_photo(path: Path) -> Asset:
-    """Store the picture at `path` and its thumbnail, and return the detail-size asset."""
+    """Store the image at `path` and its thumbnail, and return the detail-size asset."""
     if path.stat().st_size > MAX_PHOTO_BYTES:
         raise create_size_error(MAX_PHOTO_BYTES)
     try:
@@ -53,8 +53,8 @@ def store_photo(path: Path) -> Asset:
     with create_temporary_directory() as directory:
         detail_path, thumbnail_path = directory / "detail.jpg", directory / "thumbnail.jpg"
         image.save(detail_path, quality=DETAIL_QUALITY, optimize=True, progressive=True)
-        image.thumbnail((THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX), Image.Resampling.LANCZOS)
-        image.save(thumbnail_path, quality=THUMBNAIL_QUALITY, optimize=True)
+        thumbnail_image = _scale_down(image, THUMBNAIL_SIZE_PX)
+        thumbnail_image.save(thumbnail_path, quality=THUMBNAIL_QUALITY, optimize=True)
         thumbnail = store_asset(thumbnail_path, AssetKind.THUMBNAIL)
         return store_asset(detail_path, AssetKind.PHOTO, thumbnail_name=thumbnail.name)
 
@@ -68,11 +68,17 @@ def _decode_photo(path: Path) -> Image.Image:
         # A JPEG then decodes at a fraction of its size, which saves most of the time and memory.
         source.draft(None, (DETAIL_SIZE_PX, DETAIL_SIZE_PX))
         ImageOps.exif_transpose(source, in_place=True)
-        image = _convert_to_resizable_mode(source)
-        image.thumbnail((DETAIL_SIZE_PX, DETAIL_SIZE_PX), Image.Resampling.LANCZOS)
+        image = _scale_down(_convert_to_resizable_mode(source), DETAIL_SIZE_PX)
         image = _convert_to_srgb(_flatten_onto_white(image), icc_profile)
     image.info.clear()
     return image
+
+
+def _scale_down(image: Image.Image, max_side_px: int) -> Image.Image:
+    # Image.thumbnail rounds the short side of a very narrow image to 0, which cannot be saved.
+    scale = min(1, max_side_px / max(image.size))
+    width, height = (max(1, round(side_px * scale)) for side_px in image.size)
+    return image.resize((width, height), Image.Resampling.LANCZOS, reducing_gap=2)
 
 
 def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:
@@ -109,5 +115,5 @@ def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Ima
 
 
 def _create_pixel_limit_error() -> ApiError:
-    message = f"The picture exceeds the limit of {MAX_MEGAPIXELS} megapixels."
+    message = f"The image exceeds the limit of {MAX_MEGAPIXELS} megapixels."
     return ApiError(422, "too_many_pixels", message, details={"maxMegapixels": MAX_MEGAPIXELS})

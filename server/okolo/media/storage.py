@@ -1,4 +1,4 @@
-"""Where asset files live: a directory, or a bucket on an S3 API."""
+"""The storage interface for asset files, and its implementation on a directory."""
 
 import os
 import shutil

@@ -6,12 +6,22 @@ import pytest
 from PIL import Image
 
 from okolo.media import audio
-from tests.support.media_files import create_tone, encode_audio, encode_image, upload_file
+from tests.support.media_files import (
+    create_cover_art_tag,
+    create_tone,
+    encode_audio,
+    encode_image,
+    upload_file,
+)
 
 
 def open_processed_audio(client, content: bytes):
     url = upload_file(client, content).json["url"]
     return av.open(io.BytesIO(client.get(url).data))
+
+
+def encode_mp3(duration_sec: float, rate: int = 48_000) -> bytes:
+    return encode_audio(create_tone(duration_sec, rate=rate), "mp3", "libmp3lame", rate)
 
 
 def measure_level_db(container) -> float:
@@ -41,13 +51,30 @@ def test_tags_in_a_legacy_encoding_are_ignored(editor_client):
     assert upload_file(editor_client, content).status_code == 201
 
 
+def test_mp3_with_cover_art_is_a_recording(editor_client):
+    content = create_cover_art_tag() + encode_mp3(duration_sec=1)
+
+    assert upload_file(editor_client, content).json["kind"] == "audio"
+
+
+@pytest.mark.parametrize("second_rate", [48_000, 32_000])
+def test_concatenated_mp3s_keep_both_parts(editor_client, second_rate):
+    content = encode_mp3(2) + create_cover_art_tag() + encode_mp3(3, second_rate)
+
+    assert upload_file(editor_client, content).json["durationSec"] == 5
+
+
+def test_very_short_recording_counts_as_one_second(editor_client):
+    assert upload_file(editor_client, encode_audio(create_tone(0.01))).json["durationSec"] == 1
+
+
 def test_noise_takes_at_most_400_kilobytes_a_minute(editor_client):
     noise = np.random.default_rng(1).uniform(-0.5, 0.5, 15 * 48_000)
 
     assert upload_file(editor_client, encode_audio(noise)).json["sizeBytes"] <= 400_000 / 4
 
 
-def test_quiet_and_loud_recordings_come_out_equally_loud(editor_client):
+def test_quiet_and_loud_recordings_are_normalized_to_one_level(editor_client):
     quiet = open_processed_audio(editor_client, encode_audio(create_tone(5, amplitude=0.02)))
     loud = open_processed_audio(editor_client, encode_audio(create_tone(5, amplitude=0.9)))
 

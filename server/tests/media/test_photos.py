@@ -22,7 +22,7 @@ def create_red_over_blue_image() -> Image.Image:
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "HEIF", "PNG", "TIFF", "WEBP"])
-def test_rotated_photo_comes_out_upright(editor_client, image_format):
+def test_rotated_photo_is_stored_upright(editor_client, image_format):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
     sideways = create_red_over_blue_image().transpose(Image.Transpose.ROTATE_90)
@@ -92,6 +92,12 @@ def test_thumbnail_fits_480_pixels(editor_client):
     content = encode_image(Image.new("RGB", (1000, 500)))
 
     assert process_photo(editor_client, content, "thumbnailUrl").size == (480, 240)
+
+
+def test_very_narrow_image_keeps_one_row_of_pixels(editor_client):
+    content = encode_image(Image.new("RGB", (20_000, 3)))
+
+    assert process_photo(editor_client, content, "thumbnailUrl").size == (480, 1)
 
 
 def test_same_photo_is_stored_once(editor_client):

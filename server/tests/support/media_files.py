@@ -1,4 +1,4 @@
-"""Generated pictures and recordings."""
+"""Generated images and recordings."""
 
 import io
 import struct
@@ -41,6 +41,14 @@ def encode_audio(
         file.mux(stream.encode(frame))
         file.mux(stream.encode(None))
     return output.getvalue()
+
+
+def create_cover_art_tag() -> bytes:
+    """Return an ID3v2.3 tag with a JPEG as its front cover."""
+    payload = b"\0image/jpeg\0\3\0" + encode_image(Image.new("RGB", (300, 300), "red"))
+    frame = b"APIC" + struct.pack(">IH", len(payload), 0) + payload
+    synchsafe_size = bytes((len(frame) >> shift) & 0x7F for shift in (21, 14, 7, 0))
+    return b"ID3\3\0\0" + synchsafe_size + frame
 
 
 def upload_file(client, content: bytes, kind: str | None = None):
