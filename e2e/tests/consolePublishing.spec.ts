@@ -1,11 +1,13 @@
 import type { ApiSchemas } from '@okolo/common/api';
 import type { Page, WebSocketRoute } from '@playwright/test';
 
-import { signIn } from '../support/consoleSteps';
+import { getButton, signIn } from '../support/consoleSteps';
 import { EditorApi } from '../support/editorApi';
+import { simulateRedisFailure, simulateStorageFailure } from '../support/failureSteps';
 import { expect, test } from '../support/fixtures';
 
 const SOCKET_CONNECT_PACKET = '40';
+const JOB_LIST_URL = /\/jobs\?/;
 
 /** Proxies the page's WebSocket. `hasConnected` follows the Socket.IO handshake. */
 async function interceptSocket(page: Page) {
@@ -22,9 +24,12 @@ async function interceptSocket(page: Page) {
     routes.push(route);
   });
 
-  /** Closes the connection, and stalls new ones until `action` has finished. */
+  /** Closes the connection, and blocks new ones and job polling until `action` has finished. */
   async function runWhileDisconnected(action: () => Promise<void>): Promise<void> {
-    networkAvailable = Promise.all(routes.map(route => route.close())).then(action);
+    await page.route(JOB_LIST_URL, route => route.abort());
+    networkAvailable = Promise.all(routes.map(route => route.close()))
+      .then(action)
+      .then(() => page.unroute(JOB_LIST_URL));
     await networkAvailable;
   }
 
@@ -70,6 +75,44 @@ test('catches up with a job that finished while the socket was disconnected', as
   });
 
   await expect(getVersionHeading(page, 2)).toBeVisible();
+});
+
+test('follows jobs while every socket closes during the handshake', async ({ page, stack }) => {
+  await page.routeWebSocket(/socket\.io/, route => route.close());
+  await signIn(page, stack, 'editor', '/publish');
+  await expect(getVersionHeading(page, 1)).toBeVisible();
+
+  await (await EditorApi.signIn(stack)).publishPackage();
+
+  await expect(getVersionHeading(page, 2)).toBeVisible();
+});
+
+test.describe('when a part of the server is down', () => {
+  test.beforeEach(({ page, stack }) => signIn(page, stack, 'editor', '/publish'));
+
+  test('says that no worker takes the job', async ({ page, stack }) => {
+    await stack.stopProcess('worker');
+
+    await getButton(page, 'Publish new version').click();
+
+    await expect(page.getByText('background worker is busy or stopped')).toBeVisible();
+  });
+
+  test('says that the job waits for the queue', async ({ page, stack }) => {
+    await simulateRedisFailure(stack);
+
+    await getButton(page, 'Publish new version').click();
+
+    await expect(page.getByText('starts by itself when the queue is back')).toBeVisible();
+  });
+
+  test('says that the storage failed the build', async ({ page, stack }) => {
+    simulateStorageFailure(stack);
+
+    await getButton(page, 'Publish new version').click();
+
+    await expect(page.getByRole('alert')).toContainText(/was not built.*its file storage/);
+  });
 });
 
 test.describe('on an empty installation', () => {

@@ -7,7 +7,7 @@ import { API_URL, getJson } from '../lib/apiClient';
 
 export type Job = ApiSchemas['Job'];
 
-// Polling covers a proxy that blocks WebSockets.
+// Polling covers a socket that cannot connect, and events that are lost while Redis is down.
 const POLL_INTERVAL_MS = 5_000;
 
 export function isJobActive(job: Job | null | undefined): boolean {
@@ -22,13 +22,21 @@ export function useJobSocket(token: string): void {
     const socket = io(API_URL, { transports: ['websocket'], auth: { token } });
     // Events sent while disconnected are lost, so every connection reloads the jobs.
     socket.on('connect', () => void queryClient.invalidateQueries({ queryKey: ['jobs'] }));
+    const pollTimer = setInterval(() => {
+      if (socket.disconnected) {
+        void queryClient.invalidateQueries({ queryKey: ['jobs'] }, { cancelRefetch: false });
+      }
+    }, POLL_INTERVAL_MS);
     socket.on('job', (job: Job) => {
       queryClient.setQueryData(['jobs', job.id], job);
       queryClient.setQueryData<Job | null>(['jobs', 'latest', job.kind], latestJob =>
         latestJob && Date.parse(latestJob.createdAt) > Date.parse(job.createdAt) ? latestJob : job,
       );
     });
-    return () => void socket.disconnect();
+    return () => {
+      clearInterval(pollTimer);
+      socket.disconnect();
+    };
   }, [queryClient, token]);
 }
 

@@ -94,7 +94,15 @@ export const commonTranslations = defineTranslations({
       outsideMap: 'The base map does not cover this position.',
       coordinatesHint: 'Click the map, drag the pin or paste them here.',
     },
-    job: { queued: 'Waiting to start…', running: 'Working…', failed: 'This did not finish' },
+    job: {
+      queued: 'Waiting to start…',
+      queueUnavailable:
+        'The server’s job queue is unavailable. The work starts by itself when the queue is back.',
+      delayed:
+        'The server’s background worker is busy or stopped. The work starts by itself when the worker is free. If this lasts, tell the server’s administrator.',
+      running: 'Working…',
+      failed: 'This did not finish',
+    },
   },
   pl: {
     actions: {
@@ -191,6 +199,10 @@ export const commonTranslations = defineTranslations({
     },
     job: {
       queued: 'Oczekiwanie na start…',
+      queueUnavailable:
+        'Kolejka zadań serwera jest niedostępna. Zadanie ruszy samo, gdy kolejka znów zadziała.',
+      delayed:
+        'Proces roboczy serwera jest zajęty albo zatrzymany. Zadanie ruszy samo, gdy będzie on dostępny. Jeśli to się przedłuża, powiadom administratora serwera.',
       running: 'Trwa praca…',
       failed: 'Nie udało się dokończyć',
     },

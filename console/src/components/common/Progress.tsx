@@ -1,9 +1,13 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Job } from '../../hooks/useJob';
 import { translateErrorCode } from '../../lib/apiErrors';
 import { Banner } from './Banner';
 import styles from './Progress.module.css';
+
+// An idle worker starts a job within a second.
+const QUEUE_WARNING_DELAY_MS = 10_000;
 
 interface ProgressBarProps {
   label: string;
@@ -23,6 +27,27 @@ export function ProgressBar({ label, fraction }: ProgressBarProps) {
   );
 }
 
+/** Explains a job that waits for Redis or for a worker. */
+function QueuedJobStatus({ errorCode }: Pick<Job, 'errorCode'>) {
+  const { t } = useTranslation();
+  const [isDelayed, setIsDelayed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDelayed(true), QUEUE_WARNING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const isQueueUnavailable = errorCode === 'queue_unavailable';
+  if (!isQueueUnavailable && !isDelayed) {
+    return <ProgressBar label={t('job.queued')} fraction={0} />;
+  }
+  return (
+    <Banner tone="warning" title={t('job.queued')}>
+      {t(isQueueUnavailable ? 'job.queueUnavailable' : 'job.delayed')}
+    </Banner>
+  );
+}
+
 interface JobStatusProps {
   job: Job | null | undefined;
   runningLabel?: string;
@@ -34,7 +59,7 @@ export function JobStatus({ job, runningLabel, failureTitle }: JobStatusProps) {
   const { t } = useTranslation();
   switch (job?.status) {
     case 'queued':
-      return <ProgressBar label={t('job.queued')} fraction={0} />;
+      return <QueuedJobStatus key={job.id} errorCode={job.errorCode} />;
     case 'running':
       return <ProgressBar label={runningLabel ?? t('job.running')} fraction={job.progress} />;
     case 'failed':

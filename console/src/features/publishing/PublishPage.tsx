@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, ErrorBanner } from '../../components/common/Banner';
 import { Button, LinkButton } from '../../components/common/Button';
-import { Card, Columns, Stack } from '../../components/common/Layout';
+import { Columns, Stack } from '../../components/common/Layout';
 import { Page } from '../../components/common/Page';
 import { JobStatus } from '../../components/common/Progress';
 import { QueryView } from '../../components/common/StateViews';
@@ -56,12 +56,7 @@ export function PublishPage() {
         </Banner>
       )}
       <ErrorBanner error={publishMutation.error} />
-      {isJobActive(job) && (
-        <Card>
-          <JobStatus job={job} runningLabel={t('building')} />
-        </Card>
-      )}
-      {job?.status === 'failed' && <JobStatus job={job} failureTitle={t('failed')} />}
+      <JobStatus job={job} runningLabel={t('building')} failureTitle={t('failed')} />
       {hasJustPublished && (
         <Banner tone="success" title={t('succeededTitle', { version: job.result?.version })}>
           {t('succeeded')}

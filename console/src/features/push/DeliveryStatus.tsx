@@ -36,7 +36,11 @@ export function DeliveryStatus({ notice }: { notice: PushNotice }) {
         <span className="caption">{t('delivery.deviceCount', { count: deviceCount })}</span>
       )}
       {job?.errorCode && (
-        <span className={`caption ${styles.failure}`}>{translateErrorCode(job.errorCode)}</span>
+        <span className={`caption ${styles.failure}`}>
+          {job.errorCode === 'queue_unavailable'
+            ? t('common:job.queueUnavailable')
+            : translateErrorCode(job.errorCode)}
+        </span>
       )}
       {status === 'failed' && (
         <Button
