@@ -22,7 +22,7 @@ KEPT_VERSION_COUNT = 3
 def delete_unused_assets() -> None:
     # A running build may need an asset that its record has just stopped using.
     with hold_lock(PUBLISH_LOCK):
-        # Deleting a photo releases its thumbnail for the next round.
+        # Deleting a photo leaves its thumbnail unreferenced for the next iteration.
         while deleted_names := _delete_unused_rows():
             # The rows stay locked until the commit, so a repeated upload waits and then rewrites.
             for name in deleted_names:
@@ -46,9 +46,15 @@ def _select_used_names() -> CompoundSelect[str]:
         if foreign_key.column.table is Asset.__table__
     ]
     latest_version = select(func.max(ContentVersion.version)).scalar_subquery()
+    # A phone can start to download a version until it is superseded, however old it is by then.
+    latest_before_grace_period = (
+        select(func.coalesce(func.max(ContentVersion.version), 0))
+        .where(ContentVersion.published_at <= get_current_time() - GRACE_PERIOD)
+        .scalar_subquery()
+    )
     is_recent_version = or_(
         ContentVersion.version > latest_version - KEPT_VERSION_COUNT,
-        ContentVersion.published_at > get_current_time() - GRACE_PERIOD,
+        ContentVersion.version >= latest_before_grace_period,
     )
     return union(
         select(func.unnest(ContentVersion.asset_names)).where(is_recent_version),

@@ -113,6 +113,17 @@ def test_assets_of_the_last_three_versions_are_kept(editor_client, later_version
     assert is_served(editor_client, name) is is_kept
 
 
+def test_assets_of_an_old_version_are_kept_if_it_was_superseded_recently(editor_client):
+    name = publish_then_remove_photo(editor_client)
+    age_assets_and_versions()
+    for _ in range(3):
+        run_publish_job(editor_client)
+
+    delete_unused_assets()
+
+    assert is_served(editor_client, name)
+
+
 def test_collection_waits_for_a_running_build(client):
     name = create_photo().name
     age_assets_and_versions()
