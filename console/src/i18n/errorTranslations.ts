@@ -28,6 +28,7 @@ export const errorTranslations = defineTranslations({
       audio_too_long: 'This recording is longer than {{maxMinutes}} minutes.',
     },
     fieldCodes: {
+      invalid: 'This value is not valid.',
       required: 'Fill in this field.',
       required_to_publish: 'Fill this in, in Polish, before publishing.',
       too_long: 'This text is too long. Shorten it.',
@@ -74,6 +75,7 @@ export const errorTranslations = defineTranslations({
       audio_too_long: 'Nagranie trwa dłużej niż {{maxMinutes}} min.',
     },
     fieldCodes: {
+      invalid: 'Ta wartość jest nieprawidłowa.',
       required: 'Wypełnij to pole.',
       required_to_publish: 'Przed publikacją wypełnij to pole po polsku.',
       too_long: 'Ten tekst jest za długi. Skróć go.',

@@ -9,6 +9,15 @@ type ApiError = ApiSchemas['ApiError'];
 
 const BYTES_PER_MEBIBYTE = 1024 * 1024;
 
+// The API fields that a form edits under another name.
+const FORM_FIELD_NAMES: Partial<Record<string, string>> = {
+  lat: 'coordinates',
+  lon: 'coordinates',
+  bounds: 'northEast',
+  'bounds.south': 'southWest',
+  'bounds.north': 'northEast',
+};
+
 // Each feature translates its own codes, so a code is looked up in every namespace.
 const ALL_NAMESPACES = Object.keys(NAMESPACES) as Namespace[];
 
@@ -48,8 +57,8 @@ export function applyFieldErrors<Values extends FieldValues>(
   error: unknown,
 ): void {
   Object.entries(getApiError(error)?.fields ?? {}).forEach(([apiField, [code]], index) => {
-    // A list has one control for all its items, and so do the two coordinates.
-    const formField = apiField.replace(/\.\d+.*$/, '').replace(/^(lat|lon)$/, 'coordinates');
+    // A list has one control for all its items.
+    const formField = FORM_FIELD_NAMES[apiField] ?? apiField.replace(/\.\d+.*$/, '');
     form.setError(formField as Path<Values>, { message: code }, { shouldFocus: index === 0 });
   });
 }

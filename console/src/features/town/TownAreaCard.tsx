@@ -58,9 +58,7 @@ function validateCorner(text: string, values: TownValues): string | undefined {
     return undefined;
   }
   const hasBothCorners = parseCoordinates(values.southWest) && parseCoordinates(values.northEast);
-  return hasBothCorners && !parseBounds(values)
-    ? 'corners_reversed'
-    : getCoordinatesErrorCode(text);
+  return hasBothCorners && !parseBounds(values) ? 'empty_bounds' : getCoordinatesErrorCode(text);
 }
 
 function validateCenter(text: string, values: TownValues): string | undefined {

@@ -23,7 +23,8 @@ export const townTranslations = defineTranslations({
       centerHint: 'Where the map opens, and where the weather is for.',
     },
     fieldCodes: {
-      corners_reversed: 'The north-east corner must lie north and east of the other one.',
+      unknown_time_zone: 'The server does not know this time zone. Choose another.',
+      empty_bounds: 'The north-east corner must lie north and east of the other one.',
     },
   },
   pl: {
@@ -48,7 +49,8 @@ export const townTranslations = defineTranslations({
       centerHint: 'Tu otwiera się mapa i dla tego punktu podajemy pogodę.',
     },
     fieldCodes: {
-      corners_reversed: 'Róg północno-wschodni musi leżeć na północ i wschód od drugiego.',
+      unknown_time_zone: 'Serwer nie zna tej strefy czasowej. Wybierz inną.',
+      empty_bounds: 'Róg północno-wschodni musi leżeć na północ i wschód od drugiego.',
     },
   },
 });
