@@ -1,4 +1,4 @@
-"""The five content types, for code that treats them alike."""
+"""The five content types, for code that handles them generically."""
 
 import enum
 from dataclasses import dataclass

@@ -38,7 +38,7 @@ class EventCategory(enum.StrEnum):
 
 
 class Town(RevisionedRecord):
-    """The single row that the first migration inserts, with an empty name and no bounds."""
+    """The single row that the migrations insert, with an empty name and no bounds."""
 
     __tablename__ = "town"
     __table_args__ = (CheckConstraint(f"id = {TOWN_ID}", name="single_row"),)

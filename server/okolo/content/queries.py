@@ -1,10 +1,13 @@
 """Queries that define what the public can see."""
 
+import uuid
+
 from sqlalchemy import Select, select
 
 from okolo.content.models import TOWN_ID, AudioStop, Category, Event, NewsItem, Place, Town
 from okolo.database import Status, get_current_time
 from okolo.extensions import db
+from okolo.trails.models import Trail
 
 
 def get_town() -> Town:
@@ -19,8 +22,16 @@ def select_published_places() -> Select[Place]:
     return select(Place).filter_by(status=Status.PUBLISHED).order_by(Place.id)
 
 
+def get_published_place_ids() -> set[uuid.UUID]:
+    return set(db.session.scalars(select_published_places().with_only_columns(Place.id)))
+
+
 def select_published_audio_stops() -> Select[AudioStop]:
     return select(AudioStop).filter_by(status=Status.PUBLISHED).order_by(AudioStop.id)
+
+
+def select_published_trails() -> Select[Trail]:
+    return select(Trail).filter_by(status=Status.PUBLISHED).order_by(Trail.id)
 
 
 def select_published_news() -> Select[NewsItem]:

@@ -4,6 +4,7 @@ import gzip
 import uuid
 from collections.abc import Callable, Iterable
 
+from okolo.database import get_current_time
 from okolo.extensions import db
 from okolo.localized import LANGUAGES
 from okolo.locks import hold_lock
@@ -15,6 +16,9 @@ from okolo.publishing.models import PUBLISH_LOCK, ContentVersion
 from okolo.publishing.payloads import FORMAT_VERSION, Package, read_package
 from okolo.publishing.queries import find_latest_version, select_versions
 from okolo.schemas import encode_json
+
+# zlib's default. Python's default, 9, is several times slower on coordinate lists.
+GZIP_LEVEL = 6
 
 
 def publish_version(
@@ -33,11 +37,13 @@ def publish_version(
         glyph_set = store_glyph_set()
         on_progress(0.2)
 
+        # Taken before the snapshot, so that phones keep any feed that was read after it.
+        generated_at = get_current_time()
         # The isolation level can be set only at the start of a transaction.
         db.session.commit()
         db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
         inventory = read_inventory()
-        package = read_package(version_number, glyph_set)
+        package = read_package(version_number, generated_at, glyph_set)
         db.session.rollback()
         on_progress(0.7)
 
@@ -50,7 +56,7 @@ def publish_version(
 def _store_package(package: Package) -> Asset:
     with create_temporary_directory() as directory:
         path = directory / "package.gz"
-        path.write_bytes(gzip.compress(encode_json(package.payload)))
+        path.write_bytes(gzip.compress(encode_json(package.payload), GZIP_LEVEL))
         return store_asset(path, AssetKind.PACKAGE)
 
 

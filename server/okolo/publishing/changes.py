@@ -25,9 +25,9 @@ def read_inventory() -> list[InventoryItem]:
     statements: dict[ContentType, Select[Any]] = {
         ContentType.PLACE: content_queries.select_published_places(),
         ContentType.AUDIO_STOP: content_queries.select_published_audio_stops(),
-        ContentType.TRAIL: queries.select_published_trails(),
-        ContentType.NEWS: content_queries.select_published_news(),
-        ContentType.EVENT: content_queries.select_published_events(),
+        ContentType.TRAIL: content_queries.select_published_trails(),
+        ContentType.NEWS: queries.select_packaged_news(),
+        ContentType.EVENT: queries.select_packaged_events(),
     }
     items = _read_singleton_items()
     for content_type, statement in statements.items():

@@ -31,7 +31,7 @@ class ContentSummary:
 
 
 def read_dashboard() -> dict[str, Any]:
-    summaries_by_type = {item: _read_summaries(item) for item in ContentType}
+    summaries_by_type = {key: _read_summaries(key) for key in ContentType}
     summaries = sorted(
         (summary for group in summaries_by_type.values() for summary in group),
         key=lambda summary: summary.updated_at,

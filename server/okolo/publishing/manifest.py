@@ -11,6 +11,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from okolo.basemap.glyph_ranges import GLYPH_DIRECTORY, list_glyph_files
 from okolo.content.models import AudioStop, Event, NewsItem
+from okolo.database import get_current_time
 from okolo.extensions import db
 from okolo.localized import LANGUAGES, resolve_language
 from okolo.media.assets import store_asset
@@ -57,7 +58,13 @@ def store_glyph_set() -> GlyphSet:
     return GlyphSet(directory, entries)
 
 
-def list_image_names(items: Iterable[NewsItem | Event]) -> list[str]:
+def list_image_names(news: Iterable[NewsItem], events: Iterable[Event]) -> list[str]:
+    """Omit ended events: only the planner opens one, and its image then loads from the server."""
+    current_time = get_current_time()
+    items: list[NewsItem | Event] = [
+        *news,
+        *(item for item in events if item.end_at >= current_time),
+    ]
     return [name for item in items for name in (item.image_name, item.thumbnail_name) if name]
 
 

@@ -2,11 +2,11 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Any
 
 from okolo.basemap.models import BASE_MAP_ID, BaseMap
 from okolo.content import queries as content_queries
-from okolo.content.models import Place
 from okolo.database import get_current_time
 from okolo.extensions import db
 from okolo.jobs.runner import JobError
@@ -27,26 +27,23 @@ class Package:
 
 
 def read_feed() -> Payload:
-    news = db.session.scalars(content_queries.select_published_news()).all()
-    events = db.session.scalars(content_queries.select_published_events()).all()
+    news = db.session.scalars(queries.select_packaged_news()).all()
+    events = db.session.scalars(queries.select_packaged_events()).all()
     payload: Payload = FeedSchema().dump(
         {
             "generated_at": get_current_time(),
             "news": news,
             "events": events,
-            "assets": manifest.list_photo_entries(manifest.list_image_names([*news, *events])),
+            "assets": manifest.list_photo_entries(manifest.list_image_names(news, events)),
         }
     )
-    place_ids = db.session.scalars(
-        content_queries.select_published_places().with_only_columns(Place.id)
-    )
-    _clear_dangling_links(payload["events"], "placeId", {str(id) for id in place_ids})
+    place_ids = {str(place_id) for place_id in content_queries.get_published_place_ids()}
+    _clear_dangling_links(payload["events"], "placeId", place_ids)
     return payload
 
 
-def read_package(version: int, glyph_set: GlyphSet) -> Package:
+def read_package(version: int, generated_at: datetime, glyph_set: GlyphSet) -> Package:
     """Read the package. The caller provides a REPEATABLE READ transaction."""
-    generated_at = get_current_time()
     town = content_queries.get_town()
     base_map = db.session.get(BaseMap, BASE_MAP_ID)
     if not town.name["pl"]:
@@ -56,12 +53,12 @@ def read_package(version: int, glyph_set: GlyphSet) -> Package:
 
     places = db.session.scalars(content_queries.select_published_places()).all()
     audio_stops = db.session.scalars(content_queries.select_published_audio_stops()).all()
-    news = db.session.scalars(content_queries.select_published_news()).all()
-    events = db.session.scalars(content_queries.select_published_events()).all()
+    news = db.session.scalars(queries.select_packaged_news()).all()
+    events = db.session.scalars(queries.select_packaged_events()).all()
     photo_names = [
         *([town.cover_photo_name] if town.cover_photo_name else []),
         *(name for place in places for name in place.photo_names + place.thumbnail_names),
-        *manifest.list_image_names([*news, *events]),
+        *manifest.list_image_names(news, events),
     ]
     entries = [
         manifest.create_entry(base_map.tile_pack, "tiles"),
@@ -78,7 +75,7 @@ def read_package(version: int, glyph_set: GlyphSet) -> Package:
             "categories": content_queries.list_categories(),
             "places": places,
             "audio_stops": audio_stops,
-            "trails": db.session.scalars(queries.select_published_trails()).all(),
+            "trails": db.session.scalars(content_queries.select_published_trails()).all(),
             "trail_segments": db.session.scalars(queries.select_published_segments()).all(),
             "trail_nodes": db.session.scalars(queries.select_published_nodes()).all(),
             "news": news,

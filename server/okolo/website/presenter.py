@@ -5,11 +5,11 @@ from functools import cached_property
 from typing import Any
 
 from okolo.content.models import AudioStop, Event, NewsItem, Place
+from okolo.content.queries import get_published_place_ids
 from okolo.database import Status
 from okolo.localized import Localized, resolve_language, resolve_localized
 from okolo.media.models import Asset
 from okolo.trails.models import Trail
-from okolo.website.queries import get_published_place_ids
 from okolo.website.urls import get_absolute_asset_url, get_place_page_url, get_public_url
 
 PublicItem = dict[str, Any]

@@ -14,16 +14,13 @@ from okolo.content.queries import (
     select_published_events,
     select_published_news,
     select_published_places,
+    select_published_trails,
 )
 from okolo.pagination import Page, select_page
 from okolo.website import feeds, schemas
-from okolo.website.caching import add_validator
+from okolo.website.caching import add_etag
 from okolo.website.presenter import Presenter, PublicItem
-from okolo.website.queries import (
-    get_published_record,
-    select_current_events,
-    select_published_trails,
-)
+from okolo.website.queries import get_published_record, select_current_events
 
 TEXT_SCHEMA = {"type": "string"}
 
@@ -34,7 +31,7 @@ blueprint = Blueprint(
     description="Published content for the town's website. Any origin may read it. Every "
     "response has an ETag, and a matching If-None-Match gets 304.",
 )
-blueprint.after_request(add_validator)
+blueprint.after_request(add_etag)
 
 
 def _present_page(

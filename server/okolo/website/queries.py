@@ -5,14 +5,13 @@ import uuid
 from collections.abc import Iterable
 from typing import TypeVar
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select
 
 from okolo.content.models import Event, Place
 from okolo.content.queries import select_published_events, select_published_places
-from okolo.database import ContentRecord, Status, get_current_time
+from okolo.database import ContentRecord, get_current_time
 from okolo.errors import ApiError
 from okolo.extensions import db
-from okolo.trails.models import Trail
 
 Record = TypeVar("Record", bound=ContentRecord)
 
@@ -25,17 +24,9 @@ def get_published_record(statement: Select[Record], record_id: uuid.UUID) -> Rec
     return record
 
 
-def select_published_trails() -> Select[Trail]:
-    return select(Trail).filter_by(status=Status.PUBLISHED).order_by(Trail.id)
-
-
 def select_current_events() -> Select[Event]:
     """Select the published events that have not ended."""
     return select_published_events().where(Event.end_at >= get_current_time())
-
-
-def get_published_place_ids() -> set[uuid.UUID]:
-    return set(db.session.scalars(select(Place.id).filter_by(status=Status.PUBLISHED)))
 
 
 def list_published_places(place_ids: Iterable[uuid.UUID]) -> list[Place]:
@@ -43,9 +34,8 @@ def list_published_places(place_ids: Iterable[uuid.UUID]) -> list[Place]:
 
 
 def list_nearby_places(place: Place, limit: int) -> list[Place]:
-    north = Place.lat - place.lat
-    east = (Place.lon - place.lon) * math.cos(math.radians(place.lat))
+    lat_offset = Place.lat - place.lat
+    lon_offset = (Place.lon - place.lon) * math.cos(math.radians(place.lat))
     statement = select_published_places().where(Place.id != place.id).order_by(None)
-    return list(
-        db.session.scalars(statement.order_by(north * north + east * east, Place.id).limit(limit))
-    )
+    squared_distance = lat_offset * lat_offset + lon_offset * lon_offset
+    return list(db.session.scalars(statement.order_by(squared_distance, Place.id).limit(limit)))

@@ -11,25 +11,25 @@ from okolo.jobs.models import Job, JobKind, JobStatus
 from okolo.jobs.runner import JobError, report_progress, start_job
 from okolo.jobs.tasks import delete_old_jobs, recover_jobs
 from okolo.locks import hold_lock
-from tests.support.factories import save
+from tests.support.factories import save_record
 
 
 @pytest.fixture
 def run_handler(app, monkeypatch):
     """Return a function that runs a job with the given handler and returns its row."""
 
-    def run(handler) -> Job:
+    def run_with_handler(handler) -> Job:
         monkeypatch.setitem(runner._handlers, JobKind.PUBLISH, handler)
         job = start_job(JobKind.PUBLISH, {"count": 3})
         db.session.refresh(job)
         return job
 
-    return run
+    return run_with_handler
 
 
 def create_job(**overrides) -> Job:
     defaults = {"kind": JobKind.PUBLISH, "created_at": get_current_time() - timedelta(minutes=5)}
-    return save(Job(), defaults, overrides)
+    return save_record(Job(), defaults, overrides)
 
 
 def test_successful_job_stores_its_result(run_handler):
@@ -71,7 +71,7 @@ def test_recovery_runs_a_job_whose_worker_died(publishable_town):
     assert job.status is JobStatus.SUCCEEDED
 
 
-def test_recovery_leaves_a_running_job_alone(app):
+def test_recovery_skips_a_running_job(app):
     job = create_job(status=JobStatus.RUNNING, attempt_count=1)
 
     with hold_lock(f"job:{job.id}"):

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+import pytest
 from sqlalchemy import update
 from sqlalchemy.orm import Session
 
@@ -8,7 +9,8 @@ from okolo.commit_listener import announce_commit
 from okolo.content.models import NewsItem
 from okolo.database import Status, get_current_time
 from okolo.extensions import db
-from tests.support.database import record_statements
+from okolo.publishing import queries
+from tests.support.database import is_served_without_statements
 from tests.support.factories import create_event, create_news_item, create_photo, create_place
 from tests.support.waiting import wait_until
 
@@ -19,7 +21,7 @@ def test_published_news_needs_no_package(client):
     assert [item["id"] for item in client.get("/feed").json["news"]] == [str(news_item.id)]
 
 
-def test_drafts_and_scheduled_news_stay_out(client):
+def test_drafts_and_scheduled_news_are_omitted(client):
     create_event(status=Status.DRAFT)
     create_news_item(status=Status.DRAFT)
     create_news_item(published_at=get_current_time() + timedelta(hours=1))
@@ -29,10 +31,25 @@ def test_drafts_and_scheduled_news_stay_out(client):
     assert feed["news"] == feed["events"] == []
 
 
-def test_ended_event_stays_in(client):
-    create_event(start_at=get_current_time() - timedelta(days=400))
+@pytest.mark.parametrize(("age_days", "expected_count"), [(364, 1), (366, 0)])
+def test_ended_event_is_included_for_a_year(client, age_days, expected_count):
+    create_event(start_at=get_current_time() - timedelta(days=age_days))
 
-    assert len(client.get("/feed").json["events"]) == 1
+    assert len(client.get("/feed").json["events"]) == expected_count
+
+
+def test_assets_omit_the_image_of_an_ended_event(client):
+    create_event(start_at=get_current_time() - timedelta(days=1), image=create_photo())
+
+    assert client.get("/feed").json["assets"] == []
+
+
+def test_oldest_news_is_omitted_past_the_limit(client, monkeypatch):
+    monkeypatch.setattr(queries, "MAX_PACKAGED_NEWS_COUNT", 2)
+    for title in ("A", "B", "C"):
+        create_news_item(title={"pl": title})
+
+    assert [item["title"]["pl"] for item in client.get("/feed").json["news"]] == ["C", "B"]
 
 
 def test_link_to_a_draft_place_is_removed(client):
@@ -67,12 +84,7 @@ def test_changed_feed_is_sent_again(client):
 def test_repeated_request_runs_no_statement(client, monkeypatch):
     monkeypatch.setattr(response_cache, "MAX_AGE_SEC", 3600)
 
-    def is_served_without_statements():
-        with record_statements() as statements:
-            client.get("/feed")
-        return statements == []
-
-    assert wait_until(is_served_without_statements)
+    assert wait_until(lambda: is_served_without_statements(client, "/feed"))
 
 
 def test_commit_in_another_process_empties_the_cache(client, monkeypatch):

@@ -36,7 +36,7 @@ def test_package_matches_its_openapi_schema(editor_client):
     Draft202012Validator(schema).validate(publish_package(editor_client))
 
 
-def test_drafts_and_their_files_stay_out(editor_client):
+def test_drafts_and_their_files_are_omitted(editor_client):
     create_one_of_each(Status.DRAFT)
 
     package = publish_package(editor_client)
@@ -65,10 +65,16 @@ def test_only_the_network_of_published_trails_is_included(editor_client):
     assert len(package["trailNodes"]) == 2
 
 
-def test_scheduled_news_stays_out(editor_client):
+def test_scheduled_news_is_omitted(editor_client):
     factories.create_news_item(published_at=get_current_time() + timedelta(hours=1))
 
     assert publish_package(editor_client)["news"] == []
+
+
+def test_event_that_ended_over_a_year_ago_is_omitted(editor_client):
+    factories.create_event(start_at=get_current_time() - timedelta(days=366))
+
+    assert publish_package(editor_client)["events"] == []
 
 
 def test_links_to_a_draft_place_are_removed(editor_client):

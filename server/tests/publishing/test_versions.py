@@ -11,6 +11,7 @@ from okolo.extensions import db
 from okolo.media.storage import DiskStorage
 from okolo.publishing import builder
 from okolo.publishing.builder import publish_version
+from okolo.publishing.payloads import read_feed
 from tests.support.factories import configure_town, create_event
 from tests.support.publishing import publish_package, run_publish_job
 
@@ -85,6 +86,20 @@ class TestWithTownAndBaseMap:
         monkeypatch.setattr(builder, "read_package", publish_event_then_read)
 
         assert publish_package(editor_client)["events"] == []
+
+    def test_package_is_dated_before_a_feed_that_was_read_after_its_snapshot(
+        self, app, editor_client, monkeypatch
+    ):
+        read_package, feeds = builder.read_package, []
+
+        def read_feed_then_package(*arguments):
+            with app.app_context():
+                feeds.append(read_feed())
+            return read_package(*arguments)
+
+        monkeypatch.setattr(builder, "read_package", read_feed_then_package)
+
+        assert publish_package(editor_client)["generatedAt"] < feeds[0]["generatedAt"]
 
     def test_refused_write_leaves_the_last_version_live(self, app, editor_client, tmp_path):
         run_publish_job(editor_client)

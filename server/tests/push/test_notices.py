@@ -8,13 +8,14 @@ from okolo.database import Status, get_current_time
 from okolo.extensions import db
 from okolo.localized import create_localized
 from okolo.push.models import PushNotice
-from tests.support.database import record_statements
+from tests.support.database import is_served_without_statements
 from tests.support.factories import (
     create_event,
     create_news_item,
     create_place,
     create_session_token,
 )
+from tests.support.waiting import wait_until
 
 
 def create_notice_input(**overrides):
@@ -68,13 +69,9 @@ def test_notices_are_limited_to_fifty(client, editor):
     assert len(list_titles(client)) == 50
 
 
-def test_repeated_poll_runs_no_query(client):
-    client.get("/notices?after=0")
-
-    with record_statements() as statements:
-        client.get("/notices?after=0")
-
-    assert statements == []
+def test_repeated_poll_runs_no_statement(client):
+    # The notification of the fixture's commit can still empty the cache after the first request.
+    assert wait_until(lambda: is_served_without_statements(client, "/notices?after=0"))
 
 
 @pytest.mark.parametrize("after", ["-1", "abc", "", "None", "99999999999"])

@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import psycopg
+from flask.testing import FlaskClient
 from sqlalchemy import delete, event, insert, make_url, text
 
 from okolo.content.models import Town
@@ -59,6 +60,12 @@ def record_statements() -> Iterator[list[str]]:
         yield statements
     finally:
         event.remove(db.engine, "before_cursor_execute", append_statement)
+
+
+def is_served_without_statements(client: FlaskClient, url: str) -> bool:
+    with record_statements() as statements:
+        client.get(url)
+    return statements == []
 
 
 def wait_for_blocked_connection() -> None:

@@ -33,7 +33,7 @@ LOCALIZED_ATTRIBUTES = {
 }
 
 
-def save(record, defaults, overrides):
+def save_record(record, defaults, overrides):
     values = defaults | overrides
     for name in LOCALIZED_ATTRIBUTES & values.keys():
         values[name] = create_localized(**values[name])
@@ -50,7 +50,7 @@ def create_editor(**overrides) -> Editor:
         "role": Role.EDITOR,
         "password_hash": "unusable",
     }
-    return save(Editor(), defaults, overrides)
+    return save_record(Editor(), defaults, overrides)
 
 
 def create_session_token(editor: Editor) -> str:
@@ -80,7 +80,7 @@ def configure_town(**overrides) -> Town:
         "center_lat": 50.9,
         "center_lon": 15.37,
     }
-    return save(get_town(), defaults, overrides)
+    return save_record(get_town(), defaults, overrides)
 
 
 def create_base_map(**overrides) -> BaseMap:
@@ -89,23 +89,25 @@ def create_base_map(**overrides) -> BaseMap:
         "extract": create_asset(AssetKind.DATA, ".pbf"),
         "bounds": BOUNDS,
     }
-    return save(BaseMap(), defaults, overrides)
+    return save_record(BaseMap(), defaults, overrides)
 
 
 def create_place(**overrides) -> Place:
     """`photos` takes a list of `create_photo()` assets."""
     defaults = {"name": {"pl": "Ratusz"}, "category_id": CategoryKey.MONUMENT, **POSITION}
-    return save(Place(status=Status.PUBLISHED), defaults, overrides)
+    return save_record(Place(status=Status.PUBLISHED), defaults, overrides)
 
 
 def create_audio_stop(**overrides) -> AudioStop:
     """`recordings` takes `create_recording()` assets by language."""
     defaults = {"title": {"pl": "Legenda"}, **POSITION}
-    return save(AudioStop(status=Status.PUBLISHED), defaults, overrides)
+    return save_record(AudioStop(status=Status.PUBLISHED), defaults, overrides)
 
 
 def create_news_item(**overrides) -> NewsItem:
-    return save(NewsItem(status=Status.PUBLISHED), {"title": {"pl": "Remont mostu"}}, overrides)
+    return save_record(
+        NewsItem(status=Status.PUBLISHED), {"title": {"pl": "Remont mostu"}}, overrides
+    )
 
 
 def create_event(**overrides) -> Event:
@@ -115,11 +117,11 @@ def create_event(**overrides) -> Event:
         "start_at": start_at,
         "end_at": start_at + timedelta(hours=2),
     }
-    return save(Event(status=Status.PUBLISHED), defaults, overrides)
+    return save_record(Event(status=Status.PUBLISHED), defaults, overrides)
 
 
 def create_trail_node(**overrides) -> TrailNode:
-    return save(TrailNode(), {"name": {"pl": "Rozdroże"}, **POSITION}, overrides)
+    return save_record(TrailNode(), {"name": {"pl": "Rozdroże"}, **POSITION}, overrides)
 
 
 def create_trail_segment(
@@ -133,7 +135,7 @@ def create_trail_segment(
         "geometry": [[from_node.lat, from_node.lon], [to_node.lat, to_node.lon]],
         "length_m": 1000,
     }
-    return save(TrailSegment(), defaults, overrides)
+    return save_record(TrailSegment(), defaults, overrides)
 
 
 def create_trail(segments: list[TrailSegment] | None = None, **overrides) -> Trail:
@@ -145,7 +147,7 @@ def create_trail(segments: list[TrailSegment] | None = None, **overrides) -> Tra
         "segment_ids": [segment.id for segment in segments],
         "start_node_id": segments[0].from_node_id,
     }
-    return save(Trail(status=Status.PUBLISHED), defaults, overrides)
+    return save_record(Trail(status=Status.PUBLISHED), defaults, overrides)
 
 
 def create_weather_snapshot(**overrides) -> WeatherSnapshot:
@@ -157,4 +159,4 @@ def create_weather_snapshot(**overrides) -> WeatherSnapshot:
         "wind_kmh": 8,
         "forecast": [day] * 3,
     }
-    return save(WeatherSnapshot(), defaults, overrides)
+    return save_record(WeatherSnapshot(), defaults, overrides)
