@@ -1,5 +1,6 @@
 """The application factory."""
 
+import logging
 import os
 from collections.abc import Mapping
 from pathlib import Path
@@ -33,6 +34,8 @@ TASK_PACKAGES = (
 def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     app = Flask("okolo", static_folder=None)
     app.config.update(load_config(environment))
+    # At INFO, httpx logs each URL, and WEATHER_API_URL and PUSH_WEBHOOK_URL can hold a secret.
+    logging.getLogger("httpx").setLevel(logging.WARNING)
 
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
@@ -61,7 +64,7 @@ def _configure_celery(app: Flask) -> None:
             "global_keyprefix": f"{app.config['REDIS_KEY_PREFIX']}:",
             "socket_connect_timeout": REDIS_TIMEOUT_SEC,
         },
-        # A worker outlasts any Redis outage, while a request that enqueues fails at once.
+        # A worker reconnects to Redis without a limit, while a request that enqueues fails at once.
         broker_connection_max_retries=None,
         task_publish_retry_policy={"max_retries": 1},
         worker_prefetch_multiplier=1,

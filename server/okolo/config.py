@@ -12,6 +12,7 @@ MIN_SECRET_DISTINCT_CHARACTERS = 10
 MAX_JSON_BYTES = 2 * 1024 * 1024
 DATABASE_CONNECT_TIMEOUT_SEC = 5
 REDIS_TIMEOUT_SEC = 2
+DEFAULT_WEATHER_ATTRIBUTION = "Open-Meteo.com (CC BY 4.0)"
 
 
 class ConfigurationError(Exception):
@@ -70,7 +71,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
             "MAIL_DEFAULT_SENDER", f"okolo@{urlsplit(public_url).hostname}"
         ),
         "WEATHER_API_URL": settings.get("WEATHER_API_URL"),
-        "WEATHER_ATTRIBUTION": settings.get("WEATHER_ATTRIBUTION", ""),
+        "WEATHER_ATTRIBUTION": settings.get("WEATHER_ATTRIBUTION", DEFAULT_WEATHER_ATTRIBUTION),
         **_load_push_config(settings),
     }
 

@@ -1,6 +1,8 @@
 import json
+import logging
 
 import pytest
+from celery.signals import worker_ready
 
 from okolo.extensions import db
 from okolo.weather.snapshots import find_snapshot
@@ -92,6 +94,30 @@ def test_request_keeps_the_path_and_query_of_the_setting(app, source, monkeypatc
     refresh_weather()
 
     assert source.requests[0].full_path.startswith("/meteo/v1/forecast?apikey=abc&")
+
+
+def test_api_key_is_not_logged(app, source, monkeypatch, caplog):
+    monkeypatch.setitem(app.config, "WEATHER_API_URL", f"{source.url}?apikey=secret")
+    caplog.set_level(logging.INFO)
+
+    refresh_weather()
+
+    # werkzeug's records come from the scripted source.
+    messages = [record.getMessage() for record in caplog.records if record.name != "werkzeug"]
+    assert "secret" not in " ".join(messages)
+
+
+@pytest.mark.usefixtures("source")
+def test_weather_has_an_attribution_by_default(client):
+    refresh_weather()
+
+    assert "Open-Meteo" in client.get("/weather").json["attribution"]
+
+
+def test_worker_fetches_the_weather_when_it_starts(client, source):
+    worker_ready.send(sender=None)
+
+    assert client.get("/weather").status_code == 200
 
 
 def test_town_without_a_centre_makes_no_request(source):
