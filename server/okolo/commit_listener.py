@@ -1,4 +1,4 @@
-"""Tells a process that any process has committed, through PostgreSQL's LISTEN and NOTIFY."""
+"""Detects a commit of any process, through PostgreSQL's LISTEN and NOTIFY."""
 
 from typing import Any
 

@@ -15,7 +15,7 @@ def create_localized(**texts: str) -> Localized:
 def resolve_language(value: Mapping[str, str], language: str) -> str | None:
     """Return the first of `language`, English and Polish whose text is not blank."""
     fallback_chain = (language, "en", "pl")
-    return next((item for item in fallback_chain if value.get(item, "").strip()), None)
+    return next((code for code in fallback_chain if value.get(code, "").strip()), None)
 
 
 def resolve_localized(value: Mapping[str, str], language: str) -> str:

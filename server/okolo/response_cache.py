@@ -42,7 +42,7 @@ class CacheEntry:
     def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> list[bytes]:
         """Answer a request, as a WSGI application."""
         headers = [*CACHED_HEADERS.items(), ("ETag", self.etag)]
-        # A substring test also matches the weak form that a compressing proxy hands out.
+        # A substring test also matches the weak form that a compressing proxy returns.
         if self.etag in environ.get("HTTP_IF_NONE_MATCH", ""):
             start_response("304 Not Modified", headers)
             return []
@@ -72,7 +72,7 @@ class ResponseCache:
                 self.clear()
             self._listener.ensure_connected(db.engine.url)
             entries = self._entries
-        # If a commit clears the cache meanwhile, the entry lands in the discarded dictionary.
+        # If a commit clears the cache meanwhile, the entry is stored in the discarded dictionary.
         entry = entries[key] = create_entry()
         return entry
 

@@ -6,7 +6,7 @@ from werkzeug.exceptions import BadRequest
 
 from okolo.auth.access import authorize_request
 
-# What the app and the town's website read. Any origin may; none of it depends on a token.
+# The routes of the app and the town's website. They need no token, so any origin may call them.
 OPEN_PATH_PATTERN = r"^/(assets|content|devices|feed|glyphs|notices|public|weather)(/.*)?$"
 PREFLIGHT_MAX_AGE_SEC = 3600
 

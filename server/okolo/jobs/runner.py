@@ -1,4 +1,4 @@
-"""Runs jobs. The job's row is the source of truth; the Celery message only wakes a worker."""
+"""Runs jobs. A job's state is in its row; the Celery message carries only its id."""
 
 import logging
 import uuid
@@ -43,11 +43,11 @@ def register_job_handler(kind: JobKind) -> Callable[[JobHandler], JobHandler]:
     job whose worker died runs again.
     """
 
-    def register(handler: JobHandler) -> JobHandler:
+    def register_handler(handler: JobHandler) -> JobHandler:
         _handlers[kind] = handler
         return handler
 
-    return register
+    return register_handler
 
 
 def start_job(

@@ -14,7 +14,7 @@ WEBHOOK_TIMEOUT_SEC = 10
 
 class PushGateway(Protocol):
     def deliver_notice(self, notice: PushNotice) -> None:
-        """Hand `notice` over, or raise JobError."""
+        """Deliver `notice`, or raise JobError."""
 
 
 class PollingGateway:

@@ -7,8 +7,8 @@ from okolo.jobs.schemas import JobSchema
 from okolo.push.models import TargetType
 from okolo.schemas import InputSchema, LocalizedSchema, OutputSchema, PageSchema
 
-MAX_TITLE_LENGTH = 100
-MAX_BODY_LENGTH = 500
+MAX_NOTICE_TITLE_LENGTH = 100
+MAX_NOTICE_BODY_LENGTH = 500
 
 
 class NoticeSchema(OutputSchema):
@@ -62,8 +62,8 @@ class PushNoticeInputSchema(InputSchema):
         required=True,
         metadata={"description": "Chosen by the client. Repeating it sends no second notice."},
     )
-    title = create_localized_field(MAX_TITLE_LENGTH)
-    body = create_localized_field(MAX_BODY_LENGTH)
+    title = create_localized_field(MAX_NOTICE_TITLE_LENGTH)
+    body = create_localized_field(MAX_NOTICE_BODY_LENGTH)
     target_type = fields.Enum(TargetType, by_value=True, load_default=TargetType.NONE)
     target_id = fields.UUID(load_default=None)
 

@@ -30,7 +30,7 @@ from okolo.push.schemas import (
 )
 from okolo.response_cache import serve_cached_json
 
-# Generous, because a whole crowd can share one address on the town's Wi-Fi.
+# High, because many phones can share one client address behind NAT.
 DEVICE_RATE_LIMIT = "120/minute"
 
 blueprint = Blueprint("push", __name__, description="Push notices.")

@@ -100,7 +100,7 @@ def test_editor_signs_in_while_redis_is_down(deployment, phone):
     assert phone.post("/auth/sign-in", json={"email": EMAIL, "password": PASSWORD}).is_success
 
 
-def test_invitation_fails_whole_while_redis_is_down(deployment, console):
+def test_invitation_creates_no_account_while_redis_is_down(deployment, console):
     deployment.redis_proxy.start_outage()
 
     response = console.post("/editors", json={"email": EMAIL, "displayName": "Anna"})
@@ -109,10 +109,17 @@ def test_invitation_fails_whole_while_redis_is_down(deployment, console):
     assert EMAIL not in console.get("/editors").text
 
 
-def test_publish_waits_for_redis_and_says_so(deployment, console, publishable_town):
+def test_publish_stays_queued_while_redis_is_down(deployment, console, publishable_town):
+    deployment.redis_proxy.start_outage()
+
+    job = console.post("/publish").json()
+
+    assert (job["status"], job["errorCode"]) == ("queued", "queue_unavailable")
+
+
+def test_queued_publish_runs_after_a_redis_outage(deployment, console, publishable_town):
     deployment.redis_proxy.start_outage()
     job = console.post("/publish").json()
-    assert (job["status"], job["errorCode"]) == ("queued", "queue_unavailable")
 
     deployment.redis_proxy.end_outage()
     trigger_recovery()

@@ -12,7 +12,7 @@ def subscribe_to_jobs(deployment):
     """Return a function that connects with a token and returns the list of received jobs."""
     clients = []
 
-    def subscribe(token):
+    def connect_client(token):
         jobs = []
         client = socketio.Client(reconnection=False)
         clients.append(client)
@@ -22,7 +22,7 @@ def subscribe_to_jobs(deployment):
         )
         return jobs
 
-    yield subscribe
+    yield connect_client
     for client in clients:
         client.disconnect()
 

@@ -57,7 +57,7 @@ def test_unparsable_json_is_a_bad_request(console, body):
     assert response.json()["code"] == "bad_request"
 
 
-def test_picture_bomb_is_refused(console):
+def test_image_decompression_bomb_is_refused(console):
     response = console.post("/media", files={"file": ("a.png", create_png_bomb(50_000, 50_000))})
 
     assert response.json()["code"] == "too_many_pixels"
