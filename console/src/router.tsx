@@ -6,8 +6,6 @@ import { AdminOutlet, CrashPage, NotFoundPage } from './components/layout/Status
 import { SessionGate } from './features/auth/SessionGate';
 import { SetPasswordPage } from './features/auth/SetPasswordPage';
 import { osmImportRoutes } from './features/osmImport/routes';
-import { plaqueRoutes } from './features/plaque/routes';
-import { pushRoutes } from './features/push/routes';
 import { trailRoutes } from './features/trails/routes';
 import { queryClient } from './lib/queryClient';
 import { endSession } from './lib/session';
@@ -43,6 +41,11 @@ const editorRoutes: RouteObject[] = [
     () => import('./features/places/PlaceFormPage'),
   ),
   createLazyRoute(
+    'places/:itemId/plaque',
+    'PlaquePage',
+    () => import('./features/plaque/PlaquePage'),
+  ),
+  createLazyRoute(
     'audio-stops',
     'AudioStopListPage',
     () => import('./features/audioStops/AudioStopListPage'),
@@ -60,12 +63,11 @@ const editorRoutes: RouteObject[] = [
     'EventFormPage',
     () => import('./features/events/EventFormPage'),
   ),
+  createLazyRoute('push', 'PushPage', () => import('./features/push/PushPage')),
   createLazyRoute('publish', 'PublishPage', () => import('./features/publishing/PublishPage')),
   createLazyRoute('account', 'AccountPage', () => import('./features/auth/AccountPage')),
   ...trailRoutes,
   ...osmImportRoutes,
-  ...pushRoutes,
-  ...plaqueRoutes,
   { Component: AdminOutlet, children: adminRoutes },
   { path: '*', Component: NotFoundPage },
 ];

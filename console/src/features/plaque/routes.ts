@@ -1,8 +1,0 @@
-import type { RouteObject } from 'react-router';
-
-export const plaqueRoutes: RouteObject[] = [
-  {
-    path: 'places/:itemId/plaque',
-    lazy: { Component: async () => (await import('./PlaquePage')).PlaquePage },
-  },
-];
