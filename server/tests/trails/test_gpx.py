@@ -133,6 +133,27 @@ def test_drift_during_rest_adds_no_length():
     assert build_track_polyline(track).length_m == pytest.approx(500, abs=10)
 
 
+def test_short_spike_is_removed():
+    points = ((0, 0), (200, 0), (200, 19), (200, 0), (400, 0))
+    [track] = read_gpx(create_gpx(create_track_xml(*points)))
+
+    assert build_track_polyline(track).length_m == pytest.approx(400, abs=1)
+
+
+@pytest.mark.parametrize(
+    "points",
+    [
+        ((0, 0), (200, 0), (200, 30), (200, 0), (400, 0)),
+        ((0, 0), (200, 0), (200, 15), (200, 0), (0, 0)),
+    ],
+    ids=["side-trip", "turning-point"],
+)
+def test_reversal_that_is_no_spike_is_kept(points):
+    [track] = read_gpx(create_gpx(create_track_xml(*points)))
+
+    assert build_track_polyline(track).geometry == track.geometry
+
+
 @pytest.mark.parametrize("unknown_value", ["", "-32768", "1e25"])
 def test_unknown_elevation_is_interpolated(unknown_value):
     assert read_elevations("300", unknown_value, "320")[1] == pytest.approx(310)

@@ -39,6 +39,17 @@ def test_second_import_reuses_the_segments(api):
     assert second_trail["segmentIds"] == first_trail["segmentIds"]
 
 
+def test_second_import_of_track_with_spike_reuses_the_segments(api):
+    outward_leg = [(8, -300), (8, 0), (0, 0), (0, 100), (8, 100), (8, 400)]
+    return_leg = [(8, 0), (0, 0), (0, 19), (0, 0), (-4, 0), (-3, -40)]
+    content = create_gpx(create_track_xml(*outward_leg, *return_leg))
+    first_trail = api.post_gpx("import", content).json
+
+    second_trail = api.post_gpx("import", content).json
+
+    assert second_trail["segmentIds"] == first_trail["segmentIds"]
+
+
 def test_track_keeps_its_direction_along_reversed_segment(api):
     segment = api.draw_segment(WEST, EAST)
 
