@@ -11,6 +11,7 @@ from okolo.basemap.bounding_box import BoundingBox
 from okolo.basemap.extract import Extract, open_extract
 from okolo.basemap.geometry import assemble_multipolygon, create_way_wkb
 from okolo.osm_import.place_rules import LANDMARK_TAGS, PLACE_TAGS
+from okolo.trails.geometry import Position
 
 WALKING_ROUTE_TYPES = ("hiking", "foot")
 SIDE_TRIP_ROLES = frozenset({"alternative", "approach", "connection", "excursion", "link"})
@@ -38,7 +39,7 @@ class RouteElement:
 @dataclass(frozen=True)
 class Street:
     name: str
-    line: shapely.Geometry
+    geometry: list[Position]
 
 
 @dataclass
@@ -100,7 +101,8 @@ class _ElementReader:
             if wkb and way.id in member_ids:
                 self._member_wkbs[way.id] = wkb
             if wkb and street_name and self._box.intersects(line := shapely.from_wkb(wkb)):
-                self.elements.streets.append(Street(street_name, line))
+                geometry = [(lat, lon) for lon, lat in shapely.get_coordinates(line).tolist()]
+                self.elements.streets.append(Street(street_name, geometry))
 
     def _read_points(self, extract: Extract) -> None:
         tag_filter = osmium.filter.TagFilter(*PLACE_TAGS, *LANDMARK_TAGS)

@@ -11,8 +11,7 @@ from okolo.content.models import Place
 from okolo.extensions import db
 from okolo.locks import lock_transaction
 from okolo.osm_import.elements import Elements
-from okolo.osm_import.junction_names import OsmJunctionNamer
-from okolo.osm_import.network_builder import NetworkBuilder
+from okolo.osm_import.landmark_names import create_landmark_namer
 from okolo.osm_import.place_index import PlaceIndex
 from okolo.osm_import.place_proposals import propose_places
 from okolo.osm_import.proposals import PlaceProposal, TrailProposal
@@ -21,7 +20,10 @@ from okolo.osm_import.trail_proposals import propose_trails
 from okolo.osm_import.trail_stops import StopFinder
 from okolo.trails.course import set_course
 from okolo.trails.geometry import Position
-from okolo.trails.models import Difficulty, Trail, TrailNode
+from okolo.trails.models import Difficulty, Trail
+from okolo.trails.network import lock_network
+from okolo.trails.network_builder import NetworkBuilder
+from okolo.trails.polyline import Polyline
 
 # OSM has no elevations, so the length alone suggests a difficulty.
 MAX_EASY_LENGTH_KM = 8
@@ -49,7 +51,9 @@ def import_selection(
     routes = [route for route in elements.routes if route.osm_id in new_ids]
     trail_proposals, _ = propose_trails(routes, bounds)
     origin = (bounds.center_lat, bounds.center_lon)
-    trails = _add_trails(trail_proposals, elements, origin, report_progress)
+    trails = _add_trails(
+        _exclude_entered_trails(trail_proposals), elements, origin, report_progress
+    )
     return ImportCounts(len(places), len(trails))
 
 
@@ -66,6 +70,15 @@ def _add_places(proposals: list[PlaceProposal]) -> list[Place]:
     return places
 
 
+def _exclude_entered_trails(proposals: list[TrailProposal]) -> list[TrailProposal]:
+    """Exclude the proposals that have the Polish name of a trail that an editor entered."""
+    statement = select(Trail.name["pl"].astext).where(Trail.osm_id.is_(None))
+    entered_names = {name.casefold() for name in db.session.scalars(statement)}
+    return [
+        proposal for proposal in proposals if proposal.name["pl"].casefold() not in entered_names
+    ]
+
+
 def _add_trails(
     proposals: list[TrailProposal],
     elements: Elements,
@@ -74,14 +87,14 @@ def _add_trails(
 ) -> list[Trail]:
     if not proposals:
         return []
-    network = NetworkBuilder()
+    lock_network()
+    builder = NetworkBuilder()
     courses = []
     for index, proposal in enumerate(proposals):
         report_progress(index / len(proposals))
-        if steps := network.join_route(proposal.geometry):
+        if steps := builder.join_track(Polyline(proposal.geometry)).steps:
             courses.append((proposal, steps))
-    used_names = db.session.scalars(select(TrailNode.name["pl"].astext))
-    network.store_network(OsmJunctionNamer(elements, origin, used_names).create_name)
+    builder.store_network(create_landmark_namer(elements))
 
     stop_finder = StopFinder(origin)
     trails = []
@@ -94,7 +107,7 @@ def _add_trails(
             difficulty=_estimate_difficulty(proposal.length_km),
             place_ids=stop_finder.find_stop_ids(proposal.geometry),
         )
-        set_course(trail, network.resolve_segment_ids(steps), steps[0].start_node_id)
+        set_course(trail, builder.resolve_segment_ids(steps), steps[0].start_node_id)
         trails.append(trail)
     db.session.add_all(trails)
     return trails

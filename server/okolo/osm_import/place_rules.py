@@ -37,7 +37,7 @@ PLACE_TAGS: dict[tuple[str, str], CategoryKey] = {
 }
 _TAG_RANKS = {tag: rank for rank, tag in enumerate(PLACE_TAGS)}
 
-# Elements with these tags are no places, but walkers know a junction by them.
+# Elements with these tags are not proposed as places, but can name a junction.
 LANDMARK_TAGS = (
     ("information", "guidepost"),
     ("amenity", "shelter"),
@@ -50,7 +50,7 @@ LANDMARK_TAGS = (
 # Businesses close and are renamed, so no junction is named after one.
 BUSINESS_CATEGORIES = (CategoryKey.FOOD, CategoryKey.ACCOMMODATION)
 
-# A city has hundreds of these, and they would bury its sights.
+# A city has hundreds of these, which would outnumber its other places.
 MINOR_MEMORIAL_TYPES = frozenset({"plaque", "stolperstein", "blue_plaque", "ghost_bike"})
 
 

@@ -5,6 +5,7 @@ from okolo.database import Status
 from okolo.inputs import Text, limit_length, require_non_empty
 from okolo.osm_import.proposals import RecordKind, SkipReason
 from okolo.schemas import InputSchema, LocalizedSchema, OutputSchema
+from okolo.trails.schemas import GEOMETRY_OPENAPI
 
 MAX_SELECTION_COUNT = 20_000
 
@@ -25,9 +26,7 @@ class OsmTrailProposalSchema(OutputSchema):
     osm_id = fields.String()
     name = fields.Nested(LocalizedSchema)
     colour = fields.String()
-    geometry = fields.List(
-        fields.List(fields.Float()), metadata={"description": "[lat, lon] pairs."}
-    )
+    geometry = fields.Raw(metadata=GEOMETRY_OPENAPI)
     length_km = fields.Float()
     is_partial = fields.Boolean(
         metadata={"description": "The geometry is only the route's longest connected part."}

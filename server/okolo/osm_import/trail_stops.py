@@ -1,4 +1,4 @@
-"""Finds the sights that an imported trail passes."""
+"""Finds the places that an imported trail passes."""
 
 from uuid import UUID
 
@@ -27,9 +27,9 @@ class StopFinder:
     def find_stop_ids(self, geometry: list[Position]) -> list[UUID]:
         """Return the ids of the places beside `geometry`, in walking order."""
         line = shapely.LineString(self._projection.project_geometry(geometry))
-        indices = self._tree.query(line, predicate="dwithin", distance=STOP_DISTANCE_M)
-        offsets_m = shapely.line_locate_point(line, self._tree.geometries[indices])
-        ordered_indices = indices[offsets_m.argsort(kind="stable")]
-        # An old town has a sight every few metres; the stops then spread along the whole trail.
-        stride = len(ordered_indices) // (MAX_STOP_COUNT + 1) + 1
-        return [self._place_ids[index] for index in ordered_indices[::stride][:MAX_STOP_COUNT]]
+        indexes = self._tree.query(line, predicate="dwithin", distance=STOP_DISTANCE_M)
+        offsets_m = shapely.line_locate_point(line, self._tree.geometries[indexes])
+        ordered_indexes = indexes[offsets_m.argsort(kind="stable")]
+        # With more than MAX_STOP_COUNT candidates, the stride samples the whole trail.
+        stride = len(ordered_indexes) // (MAX_STOP_COUNT + 1) + 1
+        return [self._place_ids[index] for index in ordered_indexes[::stride][:MAX_STOP_COUNT]]

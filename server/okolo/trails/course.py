@@ -25,7 +25,9 @@ def load_steps(segment_ids: Sequence[UUID], start_node_id: UUID | None = None) -
     if len(segments_by_id) < len(set(segment_ids)):
         raise FieldError({"segmentIds": ["segment_not_found"]})
     try:
-        return resolve_chain([segments_by_id[id] for id in segment_ids], start_node_id)
+        return resolve_chain(
+            [segments_by_id[segment_id] for segment_id in segment_ids], start_node_id
+        )
     except BrokenChainError as error:
         node_name = db.session.get_one(TrailNode, error.node_id).name["pl"]
         raise ApiError(
@@ -49,7 +51,7 @@ def load_trail_polyline(trail: Trail) -> Polyline:
 def set_course(
     trail: Trail, segment_ids: Sequence[UUID], start_node_id: UUID | None = None
 ) -> None:
-    """Store the chain and recompute the figures that the editor has not overridden."""
+    """Store the chain and recompute the metrics that the editor has not overridden."""
     steps = load_steps(segment_ids, start_node_id)
     gain_override_m = trail.elevation_gain_m if trail.is_elevation_gain_overridden else None
     measurement = measure_chain(steps, gain_override_m)

@@ -53,7 +53,7 @@ class GpxTrack:
 
 
 def read_gpx(content: bytes) -> list[GpxTrack]:
-    """Return the file's tracks, then its routes, leaving out those too short to walk."""
+    """Return the file's tracks, then its routes, omitting those under MIN_TRACK_LENGTH_M."""
     root = _parse_document(content)
     tracks = list(_read_tracks(root))
     if not tracks:

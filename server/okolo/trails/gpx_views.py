@@ -33,7 +33,9 @@ def preview_gpx(files: dict[str, FileStorage], options: dict[str, Any]) -> dict[
     errors = [find_track_error(track) for track in tracks]
     track_index = options["track_index"]
     if track_index is None:
-        track_index = max(range(len(tracks)), key=lambda i: (not errors[i], tracks[i].length_m))
+        track_index = max(
+            range(len(tracks)), key=lambda index: (not errors[index], tracks[index].length_m)
+        )
     return {
         "tracks": [
             {

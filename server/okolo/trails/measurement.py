@@ -1,4 +1,4 @@
-"""The figures that a trail's card shows: length, walking time and elevation gain."""
+"""A trail's metrics: length, walking time and elevation gain."""
 
 import math
 from collections.abc import Sequence

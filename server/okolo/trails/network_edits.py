@@ -1,4 +1,4 @@
-"""The operations of the network editor. Each keeps the trails' courses and figures valid."""
+"""The operations of the network editor. Each keeps the trails' courses and metrics valid."""
 
 from itertools import pairwise
 from uuid import UUID, uuid4
@@ -17,7 +17,7 @@ from okolo.trails.course import (
     set_course,
 )
 from okolo.trails.geometry import Position, compute_distance_m, round_position
-from okolo.trails.junction_names import JunctionNamer
+from okolo.trails.junction_names import create_place_namer
 from okolo.trails.models import Trail, TrailNode, TrailSegment
 from okolo.trails.network import (
     create_node,
@@ -109,7 +109,9 @@ def delete_node(node: TrailNode) -> None:
     """Delete an isolated junction, or one between two segments, which then become one."""
     records = _list_segments_at(node)
     segments = [detach_segment(record) for record in records]
-    other_node_ids = {id for s in segments for id in (s.from_node_id, s.to_node_id)} - {node.id}
+    other_node_ids = {
+        node_id for record in records for node_id in (record.from_node_id, record.to_node_id)
+    } - {node.id}
     if len(segments) == len(other_node_ids) == 2:
         _merge_segments(segments[0], segments[1], node.id)
         for record in records:
@@ -123,7 +125,7 @@ def delete_node(node: TrailNode) -> None:
 
 def _create_named_node(position: Position, name: Localized | None) -> TrailNode:
     if name is None or not name["pl"]:
-        name = JunctionNamer().create_name(position)
+        name = create_place_namer().create_name(position)
     return create_node(name, position)
 
 
@@ -134,7 +136,7 @@ def _merge_segments(first: Segment, second: Segment, node_id: UUID) -> None:
     merged = store_segment(Segment(uuid4(), inbound.start_node_id, outbound.end_node_id, polyline))
     for trail in list_trails_using([first.id, second.id]):
         steps = load_steps(trail.segment_ids, trail.start_node_id)
-        if not _passes_through(steps, node_id):
+        if not _is_pass_through_node(steps, node_id):
             raise _create_in_use_error("node_in_use", [trail])
         segment_ids = [
             merged.id if step.segment.id == first.id else step.segment.id
@@ -144,9 +146,13 @@ def _merge_segments(first: Segment, second: Segment, node_id: UUID) -> None:
         set_course(trail, segment_ids, trail.start_node_id)
 
 
-def _passes_through(steps: list[Step], node_id: UUID) -> bool:
+def _is_pass_through_node(steps: list[Step], node_id: UUID) -> bool:
     """Return False if the chain starts, ends or turns back at `node_id`."""
-    turning_node_ids = [a.end_node_id for a, b in pairwise(steps) if a.segment.id == b.segment.id]
+    turning_node_ids = [
+        step.end_node_id
+        for step, next_step in pairwise(steps)
+        if step.segment.id == next_step.segment.id
+    ]
     return node_id not in (steps[0].start_node_id, steps[-1].end_node_id, *turning_node_ids)
 
 

@@ -11,8 +11,9 @@ POSITION_OPENAPI = {
     "minItems": 2,
     "maxItems": 2,
 }
-# Responses describe a geometry on a Raw field, which skips marshmallow's work per number.
+# Responses describe these arrays on a Raw field, which skips marshmallow's work per number.
 GEOMETRY_OPENAPI = {"type": "array", "items": POSITION_OPENAPI}
+ELEVATIONS_OPENAPI = {"type": "array", "items": {"type": "number"}}
 
 
 class TrailNodeSchema(OutputSchema):
@@ -28,7 +29,7 @@ class TrailSegmentSchema(OutputSchema):
     to_node_id = fields.UUID()
     geometry = fields.Raw(metadata=GEOMETRY_OPENAPI)
     length_m = fields.Integer()
-    elevations_m = fields.List(fields.Float(), allow_none=True)
+    elevations_m = fields.Raw(allow_none=True, metadata=ELEVATIONS_OPENAPI)
 
 
 class TrailSchema(ContentRecordSchema):
@@ -45,7 +46,7 @@ class TrailSchema(ContentRecordSchema):
 
 
 class EditableTrailSchema(TrailSchema):
-    """An override is null while the figure is computed from the course."""
+    """An override is null while its value is computed from the course."""
 
     duration_override_min = fields.Method(
         "get_duration_override_min", allow_none=True, metadata={"type": ["integer", "null"]}

@@ -13,17 +13,11 @@ from okolo.trails.course import set_course
 from okolo.trails.elevation import compute_elevation_gain_m
 from okolo.trails.geometry import Position
 from okolo.trails.gpx import MAX_TRACK_LENGTH_M, MIN_TRACK_LENGTH_M, GpxError, GpxTrack
-from okolo.trails.joining.plan import JoinPlan, plan_join
-from okolo.trails.junction_names import JunctionNamer
+from okolo.trails.junction_names import create_place_namer
 from okolo.trails.measurement import Measurement, measure_chain
 from okolo.trails.models import Trail
-from okolo.trails.network import (
-    create_node,
-    load_segments,
-    lock_network,
-    replace_segments,
-    store_segment,
-)
+from okolo.trails.network import lock_network
+from okolo.trails.network_builder import NetworkBuilder
 from okolo.trails.polyline import Polyline
 
 DEFAULT_COLOUR = "#dc2626"
@@ -54,7 +48,7 @@ def find_track_error(track: GpxTrack) -> GpxError | None:
 
 def preview_track(track: Polyline) -> TrackPreview:
     """Describe what `import_track` would store."""
-    plan = plan_join(track, load_segments())
+    plan = NetworkBuilder().join_track(track)
     _require_steps(plan.steps)
     new_segment_ids = {segment.id for segment in plan.new_segments}
     shared_steps = [step for step in plan.steps if step.segment.id not in new_segment_ids]
@@ -71,8 +65,11 @@ def preview_track(track: Polyline) -> TrackPreview:
 
 def import_track(track: Polyline, name: str) -> Trail:
     """Add a draft trail along `track` to the session."""
-    steps = join_track(track)
+    lock_network()
+    builder = NetworkBuilder()
+    steps = builder.join_track(track).steps
     _require_steps(steps)
+    builder.store_network(create_place_namer())
     gain_override_m = _get_gain_override_m(track, steps)
     trail = Trail(
         name=create_localized(pl=name[:MAX_NAME_LENGTH]),
@@ -80,26 +77,9 @@ def import_track(track: Polyline, name: str) -> Trail:
         elevation_gain_m=gain_override_m or 0,
         is_elevation_gain_overridden=gain_override_m is not None,
     )
-    set_course(trail, [step.segment.id for step in steps], steps[0].start_node_id)
+    set_course(trail, builder.resolve_segment_ids(steps), steps[0].start_node_id)
     db.session.add(trail)
     return trail
-
-
-def join_track(track: Polyline) -> list[Step]:
-    """Extend the stored network so that it covers `track`, and return the course along it."""
-    lock_network()
-    plan = plan_join(track, load_segments())
-    _apply_plan(plan)
-    return plan.steps
-
-
-def _apply_plan(plan: JoinPlan) -> None:
-    namer = JunctionNamer()
-    for node_id, position in plan.new_nodes.items():
-        create_node(namer.create_name(position), position, node_id)
-    for segment in plan.new_segments:
-        store_segment(segment)
-    replace_segments(plan.parts_by_segment_id)
 
 
 def _require_steps(steps: list[Step]) -> None:

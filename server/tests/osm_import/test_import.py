@@ -125,6 +125,23 @@ def test_place_that_an_editor_entered_is_not_imported_again(import_names):
     assert import_names(CASTLE)["skippedCount"] == 1
 
 
+def test_trail_that_an_editor_entered_is_not_imported_again(editor_client, import_names):
+    editor_client.post("/trails", json={"name": {"pl": RED.lower()}})
+
+    assert import_names(RED)["skippedCount"] == 1
+
+
+def test_later_import_keeps_an_editors_change_to_a_trail_that_it_splits(import_names):
+    import_names(RED)
+    [red_trail] = list_records(Trail)
+    red_trail.duration_min, red_trail.is_duration_overridden = 95, True
+    db.session.commit()
+
+    import_names(RED, BLUE)
+
+    assert (len(red_trail.segment_ids), red_trail.duration_min) == (2, 95)
+
+
 def test_crossing_routes_form_one_network(import_names):
     import_names(RED, BLUE, GREEN)
 
@@ -170,7 +187,7 @@ def test_junction_names_are_unique(import_names):
     assert len(set(list_junction_names())) == len(list_junction_names())
 
 
-def test_trail_lists_the_sights_beside_it(import_names):
+def test_trail_lists_the_places_beside_it(import_names):
     import_names(CASTLE, RED)
 
     assert list_records(Trail)[0].place_ids == [list_records(Place)[0].id]

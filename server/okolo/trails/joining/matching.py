@@ -8,7 +8,7 @@ doubles back follows its own outward leg.
 
 from collections import deque
 from collections.abc import Iterator
-from itertools import accumulate, groupby, pairwise
+from itertools import accumulate, groupby, pairwise, starmap
 
 import networkx as nx
 
@@ -81,33 +81,33 @@ def _match_leg(graph: VertexGraph, leg: list[Vertex], start: Vertex) -> list[Ver
     if end := _find_attachment(graph, leg[-1]):
         anchors[len(leg) - 1] = end
     vertices = [anchors.get(index, sample) for index, sample in enumerate(leg)]
-    offsets_m = list(accumulate((a.compute_distance_m(b) for a, b in pairwise(leg)), initial=0.0))
+    offsets_m = list(accumulate(starmap(Vertex.compute_distance_m, pairwise(leg)), initial=0.0))
 
     def compute_skip_cost(first_index: int, second_index: int) -> float:
         skipped_m = abs(offsets_m[first_index] - offsets_m[second_index]) - FREE_SKIP_M
         return SKIPPED_TRACK_COST_PER_M * max(0, skipped_m)
 
     # The nodes of this graph are sample indexes and network vertices.
-    options: nx.Graph[int | Vertex] = nx.Graph()
+    search_graph: nx.Graph[int | Vertex] = nx.Graph()
     for index, (vertex, next_vertex) in enumerate(pairwise(vertices)):
         length_m = vertex.compute_distance_m(next_vertex)
-        options.add_edge(index, index + 1, weight=NEW_PATH_COST_PER_M * length_m)
+        search_graph.add_edge(index, index + 1, weight=NEW_PATH_COST_PER_M * length_m)
     for vertex, index in nearest_indexes.items():
         cost_per_m = 1 + (vertex.compute_distance_m(leg[index]) / DOUBLE_COST_DISTANCE_M) ** 2
         for neighbor in graph.neighbors[vertex]:
             if neighbor in nearest_indexes:
                 cost = cost_per_m * vertex.compute_distance_m(neighbor)
                 cost += compute_skip_cost(index, nearest_indexes[neighbor])
-                options.add_edge(vertex, neighbor, weight=cost)
+                search_graph.add_edge(vertex, neighbor, weight=cost)
     for index, sample in enumerate(leg):
         attachment = anchors.get(index) or _find_attachment(graph, sample)
         if attachment in nearest_indexes:
             cost = compute_skip_cost(index, nearest_indexes[attachment])
             if index not in anchors:
                 cost += NEW_JUNCTION_COST + LINK_COST_PER_M * sample.compute_distance_m(attachment)
-            options.add_edge(index, attachment, weight=cost)
+            search_graph.add_edge(index, attachment, weight=cost)
 
-    path = nx.dijkstra_path(options, 0, len(leg) - 1)
+    path = nx.dijkstra_path(search_graph, 0, len(leg) - 1)
     walk = (vertices[node] if isinstance(node, int) else node for node in path)
     return [vertex for vertex, _ in groupby(walk)]
 

@@ -6,13 +6,11 @@ from dataclasses import dataclass, field
 from itertools import pairwise
 from uuid import UUID, uuid4
 
-import shapely
-
 from okolo.trails.chain import Segment, Step
 from okolo.trails.elevation import MIN_CLIMB_M
 from okolo.trails.geometry import LocalProjection, Position, round_position
 from okolo.trails.joining.graph import Vertex, VertexGraph, sample_polyline
-from okolo.trails.joining.matching import CORRIDOR_RADIUS_M, match_track
+from okolo.trails.joining.matching import match_track
 from okolo.trails.polyline import Polyline
 
 COLLINEAR_TOLERANCE_M = 1e-6
@@ -26,15 +24,14 @@ class JoinPlan:
     """The trail's course. Empty when the whole track collapses into one junction."""
     new_nodes: dict[UUID, Position] = field(default_factory=dict)
     new_segments: list[Segment] = field(default_factory=list)
-    """The stretches where no segment ran before."""
+    """The parts of the track that follow no existing segment."""
     parts_by_segment_id: dict[UUID, list[Segment]] = field(default_factory=dict)
     """The existing segments to replace, each with its parts in the segment's direction."""
 
 
-def plan_join(track: Polyline, segments: Sequence[Segment]) -> JoinPlan:
-    """Plan the changes to the network of `segments` that let a trail follow `track`."""
+def plan_join(track: Polyline, nearby_segments: Sequence[Segment]) -> JoinPlan:
+    """Plan the changes to `nearby_segments` that let a trail follow `track`."""
     graph = VertexGraph(LocalProjection(track.geometry[0]))
-    nearby_segments = _find_nearby_segments(track, segments, graph.projection)
     for segment in nearby_segments:
         graph.add_segment(segment)
     walk = match_track(graph, sample_polyline(track, graph.projection))
@@ -70,21 +67,6 @@ def plan_join(track: Polyline, segments: Sequence[Segment]) -> JoinPlan:
             register_segment(segment, path)
         plan.steps.append(steps_by_first_edge[path[0], path[1]])
     return plan
-
-
-def _find_nearby_segments(
-    track: Polyline, segments: Sequence[Segment], projection: LocalProjection
-) -> list[Segment]:
-    track_line = shapely.LineString(projection.project_geometry(track.geometry))
-    shapely.prepare(track_line)
-    return [
-        segment
-        for segment in segments
-        if track_line.dwithin(
-            shapely.LineString(projection.project_geometry(segment.polyline.geometry)),
-            CORRIDOR_RADIUS_M,
-        )
-    ]
 
 
 def _find_junctions(graph: VertexGraph, walk: list[Vertex]) -> list[Vertex]:
