@@ -22,7 +22,10 @@ def main() -> None:
     )
     arguments = parser.parse_args()
     town_bounds = BoundingBox(*arguments.bounds) if arguments.bounds else None
+    if town_bounds and not town_bounds.has_area:
+        parser.error(f"--bounds needs WEST < EAST and SOUTH < NORTH, got {town_bounds}")
     try:
+        arguments.output.parent.mkdir(parents=True, exist_ok=True)
         area = build_tile_pack(arguments.input, arguments.output, town_bounds)
     except (ExtractError, OSError) as error:
         sys.exit(f"error: {error}")

@@ -19,6 +19,10 @@ class BoundingBox(NamedTuple):
     def center_lon(self) -> float:
         return (self.west + self.east) / 2
 
+    @property
+    def has_area(self) -> bool:
+        return self.west < self.east and self.south < self.north
+
     def contains_point(self, lat: float, lon: float) -> bool:
         return self.south <= lat <= self.north and self.west <= lon <= self.east
 
@@ -26,4 +30,5 @@ class BoundingBox(NamedTuple):
         """Return the common area, or None if the boxes do not overlap."""
         west, east = max(self.west, other.west), min(self.east, other.east)
         south, north = max(self.south, other.south), min(self.north, other.north)
-        return BoundingBox(west, south, east, north) if west < east and south < north else None
+        intersection = BoundingBox(west, south, east, north)
+        return intersection if intersection.has_area else None

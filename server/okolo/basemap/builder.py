@@ -20,7 +20,7 @@ from okolo.basemap.tile_geometry import Tile
 from okolo.basemap.tiling import generate_tiles, get_tile_ranges
 from okolo.basemap.town_center import find_town_center
 
-# About 80 x 80 km in Central Europe. A larger pack is too big a download for a phone.
+# About 80 x 80 km in Central Europe. The limit bounds the size of a phone's download.
 MAX_TILE_COUNT = 10_000
 MERCATOR_BOUNDS = BoundingBox(-180, -85.05, 180, 85.05)
 # About 200 m.

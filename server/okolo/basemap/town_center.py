@@ -10,7 +10,7 @@ from okolo.basemap.tag_rules import TOWN, VILLAGE
 def find_town_center(features: FeatureList, bounds: BoundingBox) -> tuple[float, float]:
     """Return the latitude and longitude of the most central town, or else village, in `bounds`.
 
-    The middle of `bounds` is only the last resort, since it is often a forest or a field.
+    The middle of `bounds` is the fallback, since it often lies outside the built-up area.
     """
     box = shapely.box(*bounds)
     for feature_class in (TOWN, VILLAGE):
