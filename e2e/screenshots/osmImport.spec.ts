@@ -8,8 +8,6 @@ import {
   setUpTown,
 } from '../support/townSetupSteps';
 
-const MAP_DRAWING_DELAY_MS = 2_000;
-
 test.use({ dataset: 'empty' });
 
 test('import from OpenStreetMap', async ({ page, stack }) => {
@@ -25,12 +23,12 @@ test('import from OpenStreetMap', async ({ page, stack }) => {
   await findProposals(page);
   await page.getByRole('button', { name: /^Castle Loop/ }).click();
   await page.getByRole('checkbox', { name: 'Select for import' }).check();
-  await page.waitForTimeout(MAP_DRAWING_DELAY_MS);
+  await waitForConsolePage(page);
   await saveScreenshot(page, 'console', 'osm-import-review');
 
   await importListedProposals(page);
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.setViewportSize({ width: 820, height: 1180 });
-  await page.waitForTimeout(MAP_DRAWING_DELAY_MS);
+  await waitForConsolePage(page);
   await saveScreenshot(page, 'console', 'osm-import-done-tablet-dark');
 });

@@ -19,7 +19,6 @@ import {
   uploadGpx,
 } from '../support/trailSteps';
 
-const MAP_DRAWING_DELAY_MS = 2_000;
 const DISTANT_TRACK_XML = createTrackXml('Urlop nad morzem', [
   [54.4, 18.6],
   [54.45, 18.58],
@@ -30,7 +29,6 @@ test.slow();
 /** Also runs axe, because most of these states are reached in no other test. */
 async function capturePage(page: Page, name: string): Promise<void> {
   await waitForConsolePage(page);
-  await page.waitForTimeout(MAP_DRAWING_DELAY_MS);
   await saveScreenshot(page, 'console', `trails-${name}`);
   const { violations } = await new AxeBuilder({ page }).analyze();
   const findings = violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));

@@ -6,6 +6,7 @@ import { LinkButton } from '../../components/common/Button';
 import { Checkbox } from '../../components/common/Filters';
 import { Card } from '../../components/common/Layout';
 import { useFormat } from '../../hooks/useFormat';
+import { useTrailFormat } from '../trails/useTrailFormat';
 import styles from './ProposalReview.module.css';
 import { isTrail, type Proposal } from './proposals';
 import type { Selection } from './useSelection';
@@ -17,14 +18,15 @@ interface ProposalDetailsProps {
 
 export function ProposalDetails({ proposal, selection }: ProposalDetailsProps) {
   const { t } = useTranslation('osmImport');
-  const { localize, formatNumber } = useFormat();
+  const { localize } = useFormat();
+  const { formatLength } = useTrailFormat();
   const record = selection.recordsByOsmId.get(proposal.osmId);
   const names = new Set(LANGUAGES.map(language => proposal.name[language]).filter(Boolean));
   names.delete(localize(proposal.name));
 
   const facts = isTrail(proposal)
     ? [
-        { label: t('details.length'), value: `${formatNumber(proposal.lengthKm, 1)} km` },
+        { label: t('details.length'), value: formatLength(proposal.lengthKm * 1000) },
         {
           label: t('details.course'),
           value: t(proposal.isPartial ? 'details.partial' : 'details.complete'),

@@ -1,15 +1,17 @@
 import { CATEGORY_COLORS, PALETTES } from '@okolo/common/colors';
 import type { Feature, FeatureCollection } from 'geojson';
 import type { ExpressionSpecification } from 'maplibre-gl';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { GeoJsonLayer, type SourcelessLayer } from '../../components/map/GeoJsonLayer';
 import { useMap, useMapClick } from '../../components/map/mapContext';
-import { getProposalBounds, isTrail, type Proposal } from './proposals';
+import { toLatLon } from '../trails/geometry';
+import { createCollection, createLineFeature, createPointFeature } from '../trails/map/features';
+import { ViewportFocus } from '../trails/map/ViewportFocus';
+import { getProposalPositions, isTrail, type Proposal } from './proposals';
 import type { Selection } from './useSelection';
 
 const CLICK_RADIUS_PX = 6;
-const FOCUS_MAX_ZOOM = 16;
 const WHITE = '#FFFFFF';
 
 const IS_POINT: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
@@ -68,22 +70,16 @@ const FOCUS_LAYERS: SourcelessLayer[] = [
 
 function createFeature(proposal: Proposal, isSelected: boolean): Feature {
   const color = isTrail(proposal) ? proposal.colour : CATEGORY_COLORS[proposal.categoryId].light;
-  return {
-    type: 'Feature',
-    properties: { osmId: proposal.osmId, color, isSelected },
-    geometry: isTrail(proposal)
-      ? { type: 'LineString', coordinates: proposal.geometry.map(([lat, lon]) => [lon!, lat!]) }
-      : { type: 'Point', coordinates: [proposal.lon, proposal.lat] },
-  };
+  const properties = { osmId: proposal.osmId, color, isSelected };
+  return isTrail(proposal)
+    ? createLineFeature(proposal.geometry, properties)
+    : createPointFeature(toLatLon(proposal), properties);
 }
 
-function createCollection(proposals: Proposal[], selection: Selection): FeatureCollection {
+function createLayerData(proposals: Proposal[], selection: Selection): FeatureCollection {
   const isSelected = ({ osmId }: Proposal) =>
     selection.selectedIds.has(osmId) || selection.recordsByOsmId.has(osmId);
-  return {
-    type: 'FeatureCollection',
-    features: proposals.map(proposal => createFeature(proposal, isSelected(proposal))),
-  };
+  return createCollection(proposals.map(proposal => createFeature(proposal, isSelected(proposal))));
 }
 
 interface ProposalLayersProps {
@@ -96,8 +92,8 @@ interface ProposalLayersProps {
 export function ProposalLayers(props: ProposalLayersProps) {
   const { proposals, selection, focusedProposal, onFocus } = props;
   const map = useMap();
-  const data = useMemo(() => createCollection(proposals, selection), [proposals, selection]);
-  const focusData = createCollection(focusedProposal ? [focusedProposal] : [], selection);
+  const data = useMemo(() => createLayerData(proposals, selection), [proposals, selection]);
+  const focusData = createLayerData(focusedProposal ? [focusedProposal] : [], selection);
 
   useMapClick(({ point: { x, y } }) => {
     const [feature] = map.queryRenderedFeatures(
@@ -110,21 +106,11 @@ export function ProposalLayers(props: ProposalLayersProps) {
     onFocus(proposals.find(proposal => proposal.osmId === feature?.properties.osmId));
   });
 
-  useEffect(() => {
-    if (focusedProposal) {
-      const { west, south, east, north } = getProposalBounds(focusedProposal);
-      map.fitBounds([west, south, east, north], {
-        padding: 40,
-        maxZoom: FOCUS_MAX_ZOOM,
-        duration: 500,
-      });
-    }
-  }, [map, focusedProposal]);
-
   return (
     <>
       <GeoJsonLayer sourceId="proposals" data={data} layers={PROPOSAL_LAYERS} />
       <GeoJsonLayer sourceId="focused-proposal" data={focusData} layers={FOCUS_LAYERS} />
+      {focusedProposal && <ViewportFocus positions={getProposalPositions(focusedProposal)} />}
     </>
   );
 }

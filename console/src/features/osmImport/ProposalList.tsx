@@ -9,6 +9,7 @@ import { MessageView } from '../../components/common/StateViews';
 import { Thumbnail } from '../../components/common/Thumbnail';
 import { useFormat } from '../../hooks/useFormat';
 import { CategoryThumbnail } from '../places/categoryAppearance';
+import { useTrailFormat } from '../trails/useTrailFormat';
 import styles from './ProposalList.module.css';
 import { isTrail, type Proposal } from './proposals';
 import type { Selection } from './useSelection';
@@ -50,11 +51,12 @@ type ProposalRowProps = Omit<ProposalListProps, 'proposals'> & { proposal: Propo
 
 function ProposalRow({ proposal, selection, focusedProposal, onFocus }: ProposalRowProps) {
   const { t } = useTranslation('osmImport');
-  const { localize, formatNumber } = useFormat();
+  const { localize } = useFormat();
+  const { formatLength } = useTrailFormat();
   const name = localize(proposal.name);
   const record = selection.recordsByOsmId.get(proposal.osmId);
   const subtitleParts = isTrail(proposal)
-    ? [`${formatNumber(proposal.lengthKm, 1)} km`, proposal.isPartial && t('list.partial')]
+    ? [formatLength(proposal.lengthKm * 1000), proposal.isPartial && t('list.partial')]
     : [t(`groups.${proposal.categoryId}`), proposal.addressText];
 
   return (

@@ -1,5 +1,8 @@
 import type { ApiSchemas } from '@okolo/common/api';
-import type { Bounds } from '@okolo/common/geo';
+import type { LatLon } from '@okolo/common/trailGeometry';
+
+import { matchesSearch } from '../../utils/textSearch';
+import { toLatLon } from '../trails/geometry';
 
 export type PlaceProposal = ApiSchemas['OsmPlaceProposal'];
 export type TrailProposal = ApiSchemas['OsmTrailProposal'];
@@ -32,34 +35,16 @@ export function getGroup(proposal: Proposal): ProposalGroup {
   return isTrail(proposal) ? 'trail' : proposal.categoryId;
 }
 
-export function getProposalBounds(proposal: Proposal): Bounds {
-  const positions = isTrail(proposal) ? proposal.geometry : [[proposal.lat, proposal.lon]];
-  const lats = positions.map(position => position[0]!);
-  const lons = positions.map(position => position[1]!);
-  return {
-    west: Math.min(...lons),
-    south: Math.min(...lats),
-    east: Math.max(...lons),
-    north: Math.max(...lats),
-  };
-}
-
-function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/\p{Diacritic}/gu, '')
-    .replaceAll('ł', 'l')
-    .replaceAll('ß', 'ss');
+export function getProposalPositions(proposal: Proposal): LatLon[] {
+  return isTrail(proposal) ? proposal.geometry : [toLatLon(proposal)];
 }
 
 /** Keeps the proposals of `group` whose names or address contain every word of `searchText`. */
 export function filterProposals(proposals: Proposal[], filter: ProposalFilter): Proposal[] {
-  const words = foldText(filter.searchText).split(/\s+/);
   return proposals.filter(proposal => {
     const address = isTrail(proposal) ? '' : proposal.addressText;
-    const text = foldText([...Object.values(proposal.name), address].join(' '));
+    const text = [...Object.values(proposal.name), address].join(' ');
     const isInGroup = filter.group === 'all' || getGroup(proposal) === filter.group;
-    return isInGroup && words.every(word => text.includes(word));
+    return isInGroup && matchesSearch(text, filter.searchText);
   });
 }

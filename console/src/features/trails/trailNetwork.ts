@@ -9,6 +9,17 @@ export interface TrailNetwork {
   trails: ApiSchemas['TrailCourse'][];
   junctionsById: Map<string, Junction>;
   segmentsById: Map<string, Segment>;
+  segmentsByJunctionId: Map<string, Segment[]>;
+}
+
+function groupSegmentsByJunction(segments: Segment[]): Map<string, Segment[]> {
+  const groups = new Map<string, Segment[]>();
+  for (const segment of segments) {
+    for (const junctionId of new Set([segment.fromNodeId, segment.toNodeId])) {
+      groups.set(junctionId, [...(groups.get(junctionId) ?? []), segment]);
+    }
+  }
+  return groups;
 }
 
 export function indexNetwork({
@@ -22,13 +33,12 @@ export function indexNetwork({
     trails,
     junctionsById: new Map(nodes.map(node => [node.id, node])),
     segmentsById: new Map(segments.map(segment => [segment.id, segment])),
+    segmentsByJunctionId: groupSegmentsByJunction(segments),
   };
 }
 
 export function listSegmentsAt(network: TrailNetwork, junctionId: string): Segment[] {
-  return network.segments.filter(
-    ({ fromNodeId, toNodeId }) => fromNodeId === junctionId || toNodeId === junctionId,
-  );
+  return network.segmentsByJunctionId.get(junctionId) ?? [];
 }
 
 export function getOppositeJunctionId(segment: Segment, junctionId: string): string {

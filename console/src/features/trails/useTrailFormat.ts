@@ -24,7 +24,11 @@ export function useTrailFormat() {
     return parts.filter(Boolean).join(' ');
   }
 
-  return { formatLength, formatWalkingTime, formatHeight: (m: number) => `${formatNumber(m)} m` };
+  function formatElevation(elevationM: number): string {
+    return `${formatNumber(elevationM)} m`;
+  }
+
+  return { formatLength, formatWalkingTime, formatElevation };
 }
 
 /** Names junctions and segments in the console's language. */

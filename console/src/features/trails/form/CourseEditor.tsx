@@ -11,7 +11,7 @@ import type { TrailNetwork } from '../trailNetwork';
 import { useNetworkNames } from '../useTrailFormat';
 import { CourseMap } from './CourseMap';
 import { CourseSteps } from './CourseSteps';
-import { FigureFields } from './FigureFields';
+import { MetricFields } from './MetricFields';
 import { StopsField } from './StopsField';
 import { useCourseField } from './useCourseField';
 
@@ -51,7 +51,7 @@ export function CourseEditor({ network }: { network: TrailNetwork }) {
           courseField={courseField}
           highlightedSegmentId={highlightedSegmentId ?? rejectedSegment?.id}
         />
-        <FigureFields course={resolvedCourse && courseField.course} />
+        <MetricFields course={resolvedCourse && courseField.course} />
       </Card>
       <Stack>
         <Card title={t('course.segments')}>

@@ -12,7 +12,7 @@ import { useAllItems } from '../../content/contentQueries';
 import { useItemTitle } from '../../content/ItemLink';
 import { placeType, type Place } from '../../places/placeType';
 import { findNearestPoint, toLatLon } from '../geometry';
-import { matchesSearch } from '../textSearch';
+import { matchesSearch } from '../../../utils/textSearch';
 import { useTrailFormat } from '../useTrailFormat';
 import styles from './TrailForm.module.css';
 import type { TrailValues } from './trailValues';

@@ -45,18 +45,3 @@ label.compactZone {
   color: var(--color-muted-text);
   cursor: not-allowed;
 }
-
-.changes {
-  display: grid;
-  gap: 8px;
-}
-
-.changes div {
-  display: flex;
-  justify-content: space-between;
-  gap: 16px;
-}
-
-.changes dd {
-  font-weight: 600;
-}

@@ -7,13 +7,13 @@ import { toast } from 'sonner';
 
 import { Banner, ErrorBanner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
+import { Facts } from '../../../components/common/Facts';
 import { Form } from '../../../components/form/Form';
 import { TextField } from '../../../components/form/TextField';
 import { postForm } from '../../../lib/apiClient';
 import { applyFieldErrors } from '../../../lib/apiErrors';
 import { trailType, type Trail } from '../trailType';
 import { useTrailFormat } from '../useTrailFormat';
-import styles from './GpxImport.module.css';
 
 interface GpxImportFormProps {
   file: File;
@@ -43,22 +43,15 @@ export function GpxImportForm({ file, gpxPreview, isOutdated }: GpxImportFormPro
   });
 
   const changes = [
-    [t('gpx.newSegments'), preview.newGeometries.length],
-    [t('gpx.newJunctions'), preview.newJunctions.length],
-    [t('gpx.sharedLength'), formatLength(preview.sharedLengthM)],
+    { label: t('gpx.newSegments'), value: String(preview.newGeometries.length) },
+    { label: t('gpx.newJunctions'), value: String(preview.newJunctions.length) },
+    { label: t('gpx.sharedLength'), value: formatLength(preview.sharedLengthM) },
   ];
 
   return (
     <Form form={form} onSubmit={values => importMutation.mutate(values)}>
       <TextField name="name" label={t('gpx.name')} lang="pl" rules={{ required: 'required' }} />
-      <dl className={styles.changes}>
-        {changes.map(([label, value]) => (
-          <div key={label}>
-            <dt className="muted">{label}</dt>
-            <dd>{value}</dd>
-          </div>
-        ))}
-      </dl>
+      <Facts facts={changes} />
       {preview.isPartlyOutsideTown && <Banner tone="warning">{t('gpx.partlyOutside')}</Banner>}
       {!preview.measurement.hasElevations && preview.measurement.elevationGainM === 0 && (
         <Banner>{t('gpx.noElevations')}</Banner>

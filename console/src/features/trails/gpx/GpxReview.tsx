@@ -9,14 +9,14 @@ import { Card, Columns } from '../../../components/common/Layout';
 import { QueryView, Skeleton } from '../../../components/common/StateViews';
 import { postForm } from '../../../lib/apiClient';
 import { getApiError, getErrorMessage } from '../../../lib/apiErrors';
-import { TrailFigures } from '../TrailFigures';
+import { TrailMetrics } from '../TrailMetrics';
 import { useTrailNetwork } from '../useTrailNetwork';
 import { GpxImportForm } from './GpxImportForm';
 import { GpxPreviewMap } from './GpxPreviewMap';
 import { TrackChoice } from './TrackChoice';
 
 export interface GpxUpload {
-  /** Stands for the file in query keys, where a File would serialize to `{}`. */
+  /** Identifies the file in query keys, where a File would serialize to `{}`. */
   id: number;
   file: File;
 }
@@ -69,7 +69,7 @@ export function GpxReview({ upload }: { upload: GpxUpload }) {
         <QueryView query={networkQuery}>
           {network => <GpxPreviewMap network={network} preview={preview} />}
         </QueryView>
-        <TrailFigures figures={preview.measurement} />
+        <TrailMetrics metrics={preview.measurement} />
       </Card>
       <Card title={t('gpx.newTrail')}>
         {tracks.length > 1 && (

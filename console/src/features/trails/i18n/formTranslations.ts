@@ -38,7 +38,7 @@ export const formTranslations = defineTranslations({
         'A trail follows segments of the network, and there are none yet. You can save a draft now and add the course later.',
       openNetwork: 'Draw the network',
     },
-    figures: {
+    metrics: {
       length: 'Length',
       duration: 'Walking time',
       elevationGain: 'Elevation gain',
@@ -94,7 +94,7 @@ export const formTranslations = defineTranslations({
         'Szlak biegnie odcinkami sieci, a tych jeszcze nie ma. Możesz teraz zapisać szkic i dodać przebieg później.',
       openNetwork: 'Narysuj sieć',
     },
-    figures: {
+    metrics: {
       length: 'Długość',
       duration: 'Czas przejścia',
       elevationGain: 'Suma podejść',

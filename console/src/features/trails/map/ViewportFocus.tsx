@@ -8,7 +8,7 @@ const FIT_OPTIONS = { padding: 56, maxZoom: 16, duration: 400 };
 
 interface ViewportFocusProps {
   positions: LatLon[];
-  /** Leaves the map alone while it already shows every position. */
+  /** Does not move the map while it already shows every position. */
   onlyIfHidden?: boolean;
 }
 

@@ -12,6 +12,7 @@ import { LanguageTabs } from '../../../components/form/LanguageTabs';
 import { LocalizedField } from '../../../components/form/LocalizedField';
 import { TextField } from '../../../components/form/TextField';
 import { useTown } from '../../../hooks/useTown';
+import { applySavedValues } from '../../../lib/applySavedValues';
 import {
   formatCoordinates,
   getCoordinatesErrorCode,
@@ -107,11 +108,12 @@ function JunctionForm({ editor, junction, saveJunction, children }: JunctionForm
   // Dragging the pin changes `junction` while a name may be half typed.
   const form = useForm({ values, resetOptions: { keepDirtyValues: true } });
 
-  function submitJunction({ name, coordinates }: typeof values) {
+  function submitJunction(submittedValues: typeof values) {
+    const { name, coordinates } = submittedValues;
     editor.saveEdit(async () => {
       const saved = await saveJunction({ name, ...parseCoordinates(coordinates)! });
       const savedValues = { name: saved.name, coordinates: formatCoordinates(saved) };
-      form.reset(savedValues, { keepDirtyValues: false });
+      applySavedValues(form, submittedValues, savedValues);
       return createJunctionState(saved);
     });
   }

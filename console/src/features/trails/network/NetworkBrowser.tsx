@@ -6,7 +6,7 @@ import { Button } from '../../../components/common/Button';
 import { ChipGroup, SearchInput } from '../../../components/common/Filters';
 import { MessageView } from '../../../components/common/StateViews';
 import { OptionList, type Option } from '../OptionList';
-import { matchesSearch } from '../textSearch';
+import { matchesSearch } from '../../../utils/textSearch';
 import { listSegmentsAt } from '../trailNetwork';
 import { useNetworkNames, useTrailFormat } from '../useTrailFormat';
 import styles from './NetworkEditor.module.css';

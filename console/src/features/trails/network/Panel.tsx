@@ -12,7 +12,7 @@ interface PanelProps {
   children: ReactNode;
 }
 
-/** A card beside the map. It takes over the focus that the panel before it dropped. */
+/** A card beside the map. It takes the focus if the previous panel unmounted with it. */
 export function Panel({ title, onClose, children }: PanelProps) {
   const { t } = useTranslation();
   const headingRef = useRef<HTMLHeadingElement>(null);

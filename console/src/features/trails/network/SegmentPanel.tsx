@@ -38,7 +38,7 @@ export function SegmentPanel({ editor, segment }: { editor: EditorContext; segme
 
   return (
     <Panel title={getSegmentName(segment)} onClose={() => changeState(createBrowseState())}>
-      <FieldGroup label={t('figures.length')}>{formatLength(segment.lengthM)}</FieldGroup>
+      <FieldGroup label={t('metrics.length')}>{formatLength(segment.lengthM)}</FieldGroup>
       <FieldGroup label={t('segment.trails')} hint={trails.length === 0 && t('segment.noTrails')}>
         <ul className={styles.trails}>
           {trails.map(trail => (

@@ -1,16 +1,16 @@
-.figures {
+.metrics {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
   gap: 12px;
 }
 
-.figures > div {
+.metrics > div {
   padding: 10px 14px;
   border-radius: var(--radius-control);
   background: var(--color-tint);
 }
 
-.figures dt {
+.metrics dt {
   display: flex;
   align-items: center;
   gap: 6px;
@@ -18,7 +18,7 @@
   font-size: 13px;
 }
 
-.figures dd {
+.metrics dd {
   font-family: var(--font-heading);
   font-size: 20px;
   font-weight: 700;

@@ -8,15 +8,15 @@ import { FieldRow } from '../../../components/form/Field';
 import { TextField } from '../../../components/form/TextField';
 import { postJson } from '../../../lib/apiClient';
 import type { Course } from '../course';
-import { TrailFigures } from '../TrailFigures';
+import { TrailMetrics } from '../TrailMetrics';
 import { parseOverride, type TrailValues } from './trailValues';
 
 const OVERRIDE_RULES = {
   validate: (text: string) => text.trim() === '' || parseOverride(text) !== null || 'whole_number',
 };
 
-/** The figures that the server computes for `course`, and the fields that override them. */
-export function FigureFields({ course }: { course: Course | null }) {
+/** The metrics that the server computes for `course`, and the fields that override them. */
+export function MetricFields({ course }: { course: Course | null }) {
   const { t } = useTranslation('trails');
   const [durationText, gainText] = useWatch<
     TrailValues,
@@ -35,8 +35,8 @@ export function FigureFields({ course }: { course: Course | null }) {
 
   return (
     <>
-      <TrailFigures
-        figures={
+      <TrailMetrics
+        metrics={
           measurement && {
             ...measurement,
             durationMin: parseOverride(durationText) ?? measurement.durationMin,
@@ -47,16 +47,16 @@ export function FigureFields({ course }: { course: Course | null }) {
       <FieldRow>
         <TextField
           name="durationOverrideMin"
-          label={t('figures.durationOverride')}
-          hint={t('figures.durationHint')}
+          label={t('metrics.durationOverride')}
+          hint={t('metrics.durationHint')}
           inputMode="numeric"
           placeholder={measurement && String(measurement.durationMin)}
           rules={OVERRIDE_RULES}
         />
         <TextField
           name="elevationGainOverrideM"
-          label={t('figures.elevationGainOverride')}
-          hint={t(lacksElevations ? 'figures.noElevations' : 'figures.elevationGainHint')}
+          label={t('metrics.elevationGainOverride')}
+          hint={t(lacksElevations ? 'metrics.noElevations' : 'metrics.elevationGainHint')}
           inputMode="numeric"
           placeholder={measurement && String(measurement.elevationGainM)}
           rules={OVERRIDE_RULES}

@@ -1,6 +1,7 @@
 function foldText(text: string): string {
-  // Unicode does not decompose ł.
-  return text.toLowerCase().replaceAll('ł', 'l').normalize('NFD').replace(/\p{M}/gu, '');
+  // Unicode does not decompose ł or ß.
+  const replacedText = text.toLowerCase().replaceAll('ł', 'l').replaceAll('ß', 'ss');
+  return replacedText.normalize('NFD').replace(/\p{M}/gu, '');
 }
 
 /** Tests that `text` contains every word of `query`, ignoring case and accents. */
