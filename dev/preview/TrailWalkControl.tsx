@@ -8,8 +8,8 @@ import type { Simulator } from './simulator';
 
 const STEP_LENGTH_M = 12;
 const STEP_INTERVAL_MS = 500;
-/** About 110 m, well past the off-trail threshold. */
-const DETOUR_DEGREES = 0.001;
+/** About 100 m at the demo town's latitude, well past the off-trail threshold. */
+const DETOUR_DEGREES = 0.0012;
 
 async function fetchPackage(): Promise<ContentPackage> {
   const apiUrl = import.meta.env.VITE_API_URL;
@@ -33,6 +33,15 @@ function listSteps({ trails, trailSegments }: ContentPackage, trailId: string): 
   });
 }
 
+/** Returns a position to the side of the line through the next two steps. */
+function getDetourPosition([step, nextStep = step]: Coordinates[]): Coordinates {
+  const heading = Math.atan2(nextStep.lon - step.lon, nextStep.lat - step.lat);
+  return {
+    lat: step.lat + Math.sin(heading) * DETOUR_DEGREES,
+    lon: step.lon - Math.cos(heading) * DETOUR_DEGREES,
+  };
+}
+
 /** Moves the simulated position along a published trail. */
 export function TrailWalkControl({ simulator }: { simulator: Simulator }) {
   const [contentPackage, setContentPackage] = useState<ContentPackage>();
@@ -43,8 +52,7 @@ export function TrailWalkControl({ simulator }: { simulator: Simulator }) {
     if (steps.length === 0) {
       return;
     }
-    const offset = isOffTrail ? DETOUR_DEGREES : 0;
-    simulator.setState({ position: { lat: steps[0].lat + offset, lon: steps[0].lon - offset } });
+    simulator.setState({ position: isOffTrail ? getDetourPosition(steps) : steps[0] });
     const timer = setTimeout(() => setSteps(steps.slice(1)), STEP_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, [simulator, steps, isOffTrail]);
