@@ -129,7 +129,9 @@ describe('the full player', () => {
 describe('the scrubber', () => {
   it('seeks to where a drag ends', async () => {
     const { services } = await playStop();
-    fireEvent(screen.getByRole('slider'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+    fireEvent(screen.getByRole('adjustable'), 'layout', {
+      nativeEvent: { layout: { width: 300 } },
+    });
 
     await act(async () =>
       fireGestureHandler(getByGestureTestId('scrubber-drag'), [
@@ -145,11 +147,11 @@ describe('the scrubber', () => {
   it('is adjustable by a screen reader', async () => {
     await playStop(40);
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:45 of 3:00' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:45 of 3:00' });
   });
 });
 
@@ -169,7 +171,7 @@ describe('the inline player', () => {
     await pressByRole('link', 'Town Hall');
 
     expect(await screen.findByRole('heading', { name: 'Town Hall' })).toBeOnTheScreen();
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '1:48 of 3:00' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '1:48 of 3:00' });
   });
 });
 

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createErrorResponse } from '../support/fakeServer';
 import { createStalledResponse } from '../support/faults';
@@ -101,6 +102,17 @@ describe('Download', () => {
     await startDownload(phone);
 
     expect(await screen.findByText(/The download needs 5\.0 MB free/)).toBeOnTheScreen();
+  });
+
+  it('announces a failure to a screen reader', async () => {
+    const phone = createPhoneWithPublishedGuide();
+    phone.services.files.freeBytes = 1000;
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await startDownload(phone);
+    await screen.findByText('The download failed');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('The download failed');
   });
 
   it('returns to its start after Cancel', async () => {

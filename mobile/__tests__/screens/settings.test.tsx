@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { loadSettings } from '../../src/lib/settings';
 import { listStoredPaths, readInstalledVersion } from '../support/installation';
@@ -24,6 +24,15 @@ it('switches the language at once', async () => {
   await pressByRole('radio', 'Polski');
 
   expect(screen.getByRole('heading', { name: 'Ustawienia' })).toBeOnTheScreen();
+});
+
+it("closes a sheet on VoiceOver's escape gesture", async () => {
+  await openSettings();
+  await pressButton(/^Language/);
+
+  fireEvent(screen.getByRole('radio', { name: 'Polski' }), 'accessibilityEscape');
+
+  expect(screen.queryByRole('radio', { name: 'Polski' })).toBeNull();
 });
 
 it('stores the theme', async () => {

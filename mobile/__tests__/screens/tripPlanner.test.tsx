@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { loadPlanner, updatePlanner } from '../../src/offline/plannerStorage';
 import type { TrailSegment } from '../../src/offline/trailNetwork';
@@ -130,6 +131,16 @@ describe('saving', () => {
 
     expect(screen.getByText('Enter a name of 1 to 60 characters.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add to planner' })).toBeDisabled();
+  });
+
+  it('announces an invalid name to a screen reader', async () => {
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await enterTripName(' ');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Enter a name of 1 to 60 characters.',
+    );
   });
 
   it('keeps the form when storage fails', async () => {

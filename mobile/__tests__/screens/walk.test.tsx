@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { openTab } from '../../src/navigation/navigationRef';
 import { resumeApp } from '../support/appState';
 import { createLocalized } from '../support/factories';
 import { installUpdate, launchOutdoors, moveTo, openTrail } from '../support/outdoorSteps';
@@ -229,6 +230,17 @@ describe('the lifetime of a walk', () => {
     await pressButton('Back');
 
     expect(screen.getByLabelText('1.5 km to go')).toBeOnTheScreen();
+  });
+
+  it('is offered on Trails after an update removes the last trail', async () => {
+    const { server } = await walk500M();
+    server.publishVersion({});
+    await installUpdate();
+
+    await act(async () => openTab('Trails'));
+    await screen.findByText('No trails yet');
+
+    expect(screen.getByRole('button', { name: /Continue walk/ })).toBeOnTheScreen();
   });
 
   it('does not resume after it was ended', async () => {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Headphones from 'lucide-react-native/icons/headphones';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { AudioDownloadBanner } from '../components/audio/AudioDownloadBanner';
 import { AudioStopRow } from '../components/audio/AudioStopRow';
 import { AutoPlayRow } from '../components/audio/AutoPlayRow';
 import { Card } from '../components/common/Card';
+import { CardList } from '../components/common/CardList';
 import { ContentView } from '../components/common/ContentView';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
@@ -52,12 +52,11 @@ function StopList({ stops }: { stops: GuideStop[] }) {
     );
   }
   return (
-    <FlashList
+    <CardList
       data={sortedStops}
       keyExtractor={stop => stop.id}
       renderItem={({ item }) => <AudioStopRow stop={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
+
       ListHeaderComponent={
         <View style={styles.header}>
           {stops.some(stop => !stop.isDownloaded) && (
@@ -76,7 +75,6 @@ function StopList({ stops }: { stops: GuideStop[] }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.lg },
   header: { gap: SPACING.md, marginBottom: SPACING.md },
   autoPlayCard: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg },
 });

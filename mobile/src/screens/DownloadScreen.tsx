@@ -10,7 +10,7 @@ import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { SkeletonBlock } from '../components/common/Skeleton';
 import { DownloadContents } from '../components/download/DownloadContents';
-import { DownloadProgressBar } from '../components/download/DownloadProgressBar';
+import { InstallProgress } from '../components/download/InstallProgress';
 import { WelcomeLayout } from '../components/download/WelcomeLayout';
 import { useInstallation } from '../context/ContentContext';
 import { useInstallActions, useInstallState } from '../context/InstallContext';
@@ -114,12 +114,7 @@ function DownloadActions() {
   }
 
   if (installState.status === 'running') {
-    return (
-      <>
-        <DownloadProgressBar progress={installState.progress} />
-        <Button label={t('common.cancel')} variant="outlined" onPress={cancelInstall} />
-      </>
-    );
+    return <InstallProgress progress={installState.progress} />;
   }
   const hasFailed = installState.status === 'failed';
   const needsVersion = !version && !isFetching;

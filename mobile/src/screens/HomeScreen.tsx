@@ -9,7 +9,8 @@ import { UpdateBanner } from '../components/download/UpdateBanner';
 import { HomeCover } from '../components/home/HomeCover';
 import { ModuleTiles } from '../components/home/ModuleTiles';
 import { NearbyPlaces } from '../components/home/NearbyPlaces';
-import { NoticeBanner } from '../components/notices/NoticeBanner';
+import { LatestNotice } from '../components/notices/LatestNotice';
+import { NotificationPrompt } from '../components/notices/NotificationPrompt';
 import { WeatherStrip } from '../components/weather/WeatherStrip';
 import { useTown } from '../context/ContentContext';
 import type { ScreenProps } from '../navigation/routes';
@@ -34,8 +35,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
               onPress={() => navigation.navigate('Download')}
             />
           )}
-          <NoticeBanner />
+          <LatestNotice />
           <ModuleTiles />
+          <NotificationPrompt />
         </View>
         {town && <NearbyPlaces town={town} />}
       </CoverScrollView>

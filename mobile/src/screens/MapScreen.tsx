@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ContentView } from '../components/common/ContentView';
 import { Screen } from '../components/common/Screen';
-import { CAMERA_DURATION_MS, STREET_ZOOM } from '../components/map/camera';
+import { STREET_ZOOM, useCameraDurationMs } from '../components/map/camera';
 import { LocateButton } from '../components/map/LocateButton';
 import { TownMap } from '../components/map/TownMap';
 import { usePlacesOverlay } from '../components/map/usePlacesOverlay';
@@ -27,7 +27,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   const placesQuery = useRecords('places');
   return (
     <Screen edges={[]}>
-      <ContentView query={placesQuery} skeleton="detail">
+      <ContentView query={placesQuery} skeleton="cover">
         {places => <PlacesMap places={places} params={route.params} />}
       </ContentView>
     </Screen>
@@ -42,6 +42,7 @@ function PlacesMap({ places, params }: { places: Place[]; params: TabRootParams[
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const showSnackbar = useShowSnackbar();
+  const cameraDurationMs = useCameraDurationMs();
   const mapRef = useRef<MapViewHandle>(null);
   const [filter, setFilter] = useState<PlaceFilter>('all');
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -76,9 +77,9 @@ function PlacesMap({ places, params }: { places: Place[]; params: TabRootParams[
     if (requestedPlace) {
       setFilter('all');
       setSelectedId(requestedPlace.id);
-      mapRef.current?.moveCamera(createPlaceCamera(requestedPlace), CAMERA_DURATION_MS);
+      mapRef.current?.moveCamera(createPlaceCamera(requestedPlace), cameraDurationMs);
     }
-  }, [params, requestedPlace]);
+  }, [cameraDurationMs, params, requestedPlace]);
 
   function changeFilter(nextFilter: PlaceFilter) {
     setFilter(nextFilter);

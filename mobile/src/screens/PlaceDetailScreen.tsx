@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { InlinePlayer } from '../components/audio/InlinePlayer';
 import { AppText } from '../components/common/AppText';
 import { ContentView } from '../components/common/ContentView';
-import { CoverPanel, CoverScrollView } from '../components/common/CoverScrollView';
+import { DetailPage } from '../components/common/DetailPage';
 import { useDistanceText } from '../components/common/DistanceText';
 import { Icon } from '../components/common/Icon';
 import { Screen } from '../components/common/Screen';
@@ -30,7 +30,7 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>) {
   const placeQuery = useRecord('places', route.params.placeId);
   return (
     <Screen edges={['bottom']}>
-      <ContentView query={placeQuery} skeleton="detail">
+      <ContentView query={placeQuery} skeleton="cover">
         {place =>
           place ? (
             <PlaceDetails key={place.id} place={place} />
@@ -52,25 +52,23 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>) {
 function PlaceDetails({ place }: { place: Place }) {
   const { localize } = useFormatters();
   const isNarrow = useIsNarrowScreen();
+  const name = localize(place.name);
   const description = localize(place.description);
   return (
-    <CoverScrollView>
-      <PhotoGallery place={place} />
-      <CoverPanel>
-        <View>
-          <AppText variant={isNarrow ? 'heading' : 'title'}>{localize(place.name)}</AppText>
-          <View style={styles.summary}>
-            <CategoryLabel category={place.categoryId} />
-            <DistanceAway place={place} />
-          </View>
+    <DetailPage title={name} cover={<PhotoGallery place={place} />}>
+      <View>
+        <AppText variant={isNarrow ? 'heading' : 'title'}>{name}</AppText>
+        <View style={styles.summary}>
+          <CategoryLabel category={place.categoryId} />
+          <DistanceAway place={place} />
         </View>
-        <PlaceActions place={place} />
-        {place.audioStopId && <InlinePlayer audioStopId={place.audioStopId} />}
-        {description !== '' && <AppText selectable>{description}</AppText>}
-        <Fact icon={Clock} text={localize(place.openingNotes)} />
-        <Fact icon={MapPin} text={place.addressText} />
-      </CoverPanel>
-    </CoverScrollView>
+      </View>
+      <PlaceActions place={place} />
+      {place.audioStopId && <InlinePlayer audioStopId={place.audioStopId} />}
+      {description !== '' && <AppText selectable>{description}</AppText>}
+      <DetailRow icon={Clock} text={localize(place.openingNotes)} />
+      <DetailRow icon={MapPin} text={place.addressText} />
+    </DetailPage>
   );
 }
 
@@ -86,14 +84,14 @@ function DistanceAway({ place }: { place: Place }) {
   );
 }
 
-function Fact({ icon, text }: { icon: LucideIcon; text: string }) {
+function DetailRow({ icon, text }: { icon: LucideIcon; text: string }) {
   if (text === '') {
     return null;
   }
   return (
-    <View style={styles.fact}>
+    <View style={styles.detailRow}>
       <Icon icon={icon} />
-      <AppText selectable style={styles.factText}>
+      <AppText selectable style={styles.detailText}>
         {text}
       </AppText>
     </View>
@@ -102,6 +100,6 @@ function Fact({ icon, text }: { icon: LucideIcon; text: string }) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
-  fact: { flexDirection: 'row', gap: SPACING.md },
-  factText: { flex: 1, fontSize: 15, lineHeight: 20 },
+  detailRow: { flexDirection: 'row', gap: SPACING.md },
+  detailText: { flex: 1, fontSize: 15, lineHeight: 20 },
 });

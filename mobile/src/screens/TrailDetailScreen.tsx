@@ -8,7 +8,7 @@ import { Screen } from '../components/common/Screen';
 import { FloatingBackButton } from '../components/common/ScreenHeader';
 import { StateView } from '../components/common/StateView';
 import { CourseDetail } from '../components/trails/CourseDetail';
-import { Figures } from '../components/trails/Figures';
+import { Metrics } from '../components/trails/Metrics';
 import { DifficultyBadge } from '../components/trails/TrailCard';
 import { useFormatters } from '../hooks/useFormatters';
 import { useTrailNetwork } from '../hooks/useTrailNetwork';
@@ -24,7 +24,7 @@ export function TrailDetailScreen({ route }: ScreenProps<'TrailDetail'>) {
 
   return (
     <Screen edges={['bottom']}>
-      <ContentView query={query} skeleton="detail">
+      <ContentView query={query} skeleton="cover">
         {() =>
           trail ? (
             <TrailDetail key={trail.id} trail={trail} />
@@ -54,8 +54,8 @@ function TrailDetail({ trail }: { trail: MappedTrail }) {
       waypointsTitle={t('trails.stops')}
     >
       <Card>
-        <Figures
-          figures={[
+        <Metrics
+          metrics={[
             { value: formatDistance(trail.lengthKm * 1000), label: t('trails.length') },
             { value: formatDuration(trail.durationMin), label: t('trails.duration') },
             {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Route from 'lucide-react-native/icons/route';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useMemo } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../components/common/Banner';
+import { CardList } from '../components/common/CardList';
 import { ContentView } from '../components/common/ContentView';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
@@ -39,21 +39,24 @@ function TrailList({ trails }: { trails: MappedTrail[] }) {
 
   if (trails.length === 0) {
     return (
-      <StateView
-        icon={Route}
-        title={t('trails.empty.title')}
-        message={t('trails.empty.message')}
-        action={{ label: t('trails.empty.action'), onPress: () => openTab('Map') }}
-      />
+      <>
+        <View style={styles.walkBanner}>
+          <WalkBanner />
+        </View>
+        <StateView
+          icon={Route}
+          title={t('trails.empty.title')}
+          message={t('trails.empty.message')}
+          action={{ label: t('trails.empty.action'), onPress: () => openTab('Map') }}
+        />
+      </>
     );
   }
   return (
-    <FlashList
+    <CardList
       data={shortestFirst}
       keyExtractor={trail => trail.id}
       renderItem={({ item }) => <TrailCard trail={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.header}>
           <WalkBanner />
@@ -70,6 +73,6 @@ function TrailList({ trails }: { trails: MappedTrail[] }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.lg },
+  walkBanner: { paddingHorizontal: SPACING.lg },
   header: { gap: SPACING.md, marginBottom: SPACING.md },
 });

@@ -18,7 +18,7 @@ import { Screen } from '../components/common/Screen';
 import { FloatingBackButton } from '../components/common/ScreenHeader';
 import { StateView } from '../components/common/StateView';
 import { CourseDetail } from '../components/trails/CourseDetail';
-import { TripFigures } from '../components/trails/TripFigures';
+import { TripMetrics } from '../components/trails/TripMetrics';
 import { usePlanner } from '../context/PlannerContext';
 import { useFormatters, useTimeZone } from '../hooks/useFormatters';
 import { useTrailNetwork } from '../hooks/useTrailNetwork';
@@ -39,7 +39,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
     <Screen edges={['bottom']}>
       <ContentView
         query={{ ...query, data: status === 'loading' ? undefined : query.data }}
-        skeleton="detail"
+        skeleton="cover"
       >
         {network =>
           trip ? (
@@ -100,7 +100,7 @@ function TripDetail({ trip, network }: { trip: PlannedTrip; network: TrailNetwor
         </Banner>
       )}
       <Card style={styles.summary}>
-        <TripFigures route={repair.route} />
+        <TripMetrics route={repair.route} />
         <TripDate tripId={trip.id} />
       </Card>
     </CourseDetail>

@@ -12,20 +12,10 @@ import { MapPanel } from '../components/trails/MapPanel';
 import { WalkAlert } from '../components/trails/WalkAlert';
 import { WalkMap } from '../components/trails/WalkMap';
 import { WalkFinishPanel, WalkProgressPanel } from '../components/trails/WalkPanel';
-import { useServices } from '../context/ServicesContext';
 import { useWalkState } from '../context/WalkContext';
+import { useKeepAwake } from '../hooks/useKeepAwake';
 import type { ScreenProps } from '../navigation/routes';
 import { SPACING } from '../styles/theme';
-
-function useKeepAwake(isEnabled: boolean) {
-  const { device } = useServices();
-  useEffect(() => {
-    if (isEnabled) {
-      device.setKeepAwake(true);
-      return () => device.setKeepAwake(false);
-    }
-  }, [device, isEnabled]);
-}
 
 /** Active mode. Leaving the screen does not end the walk. */
 export function WalkScreen({ navigation }: ScreenProps<'Walk'>) {

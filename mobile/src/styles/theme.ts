@@ -17,6 +17,12 @@ export const RADIUS = { picture: 10, card: 14, sheet: 22, pill: 999 } as const;
 
 export const MIN_TARGET_SIZE = 44;
 
+/** The limit of the system's text size for text in a box that cannot grow. */
+export const MAX_FIXED_BOX_FONT_SCALE = 1.3;
+
+/** The alpha suffix that turns a six-digit hexadecimal colour into its tint. */
+export const TINT_ALPHA = '22';
+
 export const FLOATING_SHADOW = { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.18)' } as const;
 
 /** Dims what lies behind a sheet or behind white text on a photo. */

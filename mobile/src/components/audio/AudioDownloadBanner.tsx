@@ -10,7 +10,7 @@ import { useMissingAudioBytes } from '../../hooks/useGuideStops';
 import { useInstallErrorMessage } from '../../hooks/useInstallErrorMessage';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
-import { ProgressBar } from '../common/ProgressBar';
+import { InstallProgress } from '../download/InstallProgress';
 
 interface AudioDownloadBannerProps {
   title: string;
@@ -25,7 +25,7 @@ export function AudioDownloadBanner({ title, message, onDownloaded }: AudioDownl
   const { isOnline } = useNetworkState();
   const getErrorMessage = useInstallErrorMessage();
   const install = useInstallState();
-  const { downloadAudio, cancelInstall } = useInstallActions();
+  const { downloadAudio } = useInstallActions();
   const { data: missingBytes } = useMissingAudioBytes();
 
   async function startDownload() {
@@ -35,14 +35,9 @@ export function AudioDownloadBanner({ title, message, onDownloaded }: AudioDownl
   }
 
   if (install.status === 'running') {
-    const { progress } = install;
     return (
       <Banner icon={CloudDownload} title={t('audio.download.running')}>
-        <ProgressBar
-          fraction={progress?.totalBytes ? progress.receivedBytes / progress.totalBytes : 0}
-          label={t('audio.download.running')}
-        />
-        <Button label={t('common.cancel')} variant="outlined" onPress={cancelInstall} />
+        <InstallProgress progress={install.progress} />
       </Banner>
     );
   }

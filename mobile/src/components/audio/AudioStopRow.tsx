@@ -69,7 +69,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    marginBottom: SPACING.md,
+
     padding: 10,
     paddingRight: SPACING.md,
   },

@@ -78,7 +78,8 @@ export function Scrubber({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS maps only this role to the adjustable trait, not `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={t('audio.position')}
         aria-disabled={isDisabled}
         aria-valuemin={0}

@@ -8,6 +8,7 @@ import { SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICON_COLORS = { info: 'primary', warning: 'warningText', danger: 'danger' } as const;
 
@@ -22,11 +23,12 @@ interface BannerProps extends PropsWithChildren {
 
 export function Banner({ icon, title, message, tone = 'info', onPress, children }: BannerProps) {
   const styles = useStyles();
+  useAnnouncement(tone === 'danger' ? title : null);
   return (
     <Card variant="tint" onPress={onPress} style={[styles.banner, styles[tone]]}>
       <View style={styles.row}>
         <Icon icon={icon} color={ICON_COLORS[tone]} size={22} />
-        <View style={styles.text} aria-live={tone === 'danger' ? 'polite' : undefined}>
+        <View style={styles.text}>
           <AppText variant="label">{title}</AppText>
           {message ? (
             <AppText variant="caption" color="mutedText">
@@ -41,6 +43,11 @@ export function Banner({ icon, title, message, tone = 'info', onPress, children 
   );
 }
 
+/** The row of buttons in a `Banner`. */
+export function BannerActions({ children }: PropsWithChildren) {
+  return <View style={useStyles().actions}>{children}</View>;
+}
+
 const useStyles = createStyleHook(({ colors }) => ({
   banner: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, borderWidth: 0 },
   info: {},
@@ -48,4 +55,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   danger: { backgroundColor: colors.dangerTint },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
 }));

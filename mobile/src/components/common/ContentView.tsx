@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useInstallation } from '../../context/ContentContext';
 import { useAppNavigation } from '../../navigation/routes';
-import { Skeleton } from './Skeleton';
+import { Skeleton, type SkeletonVariant } from './Skeleton';
 import { StateView } from './StateView';
 
 interface ContentViewProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'isError'> & { refetch(): unknown };
-  skeleton?: 'list' | 'detail';
+  skeleton?: SkeletonVariant;
   children(data: Data): ReactNode;
 }
 

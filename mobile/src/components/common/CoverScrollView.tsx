@@ -5,8 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { RADIUS, SPACING } from '../../styles/theme';
 
+interface CoverScrollViewProps extends PropsWithChildren {
+  onScroll?(offsetY: number): void;
+}
+
 /** Scrolls a page that starts with a picture under the status bar, and keeps its text out of that bar. */
-export function CoverScrollView({ children }: PropsWithChildren) {
+export function CoverScrollView({ onScroll, children }: CoverScrollViewProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -15,7 +19,10 @@ export function CoverScrollView({ children }: PropsWithChildren) {
       <ScrollView
         bounces={false}
         scrollEventThrottle={50}
-        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.lg)}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          setIsScrolled(contentOffset.y > SPACING.lg);
+          onScroll?.(contentOffset.y);
+        }}
         contentContainerStyle={styles.content}
       >
         {children}

@@ -2,9 +2,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point'
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/SettingsContext';
 import { createStyleHook } from '../../styles/createStyleHook';
 import { StateView } from './StateView';
 
@@ -26,8 +28,10 @@ export function CrashBoundary({ children }: PropsWithChildren) {
 function CrashView({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colorScheme } = useTheme();
   return (
     <SafeAreaView style={styles.screen}>
+      <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
       <StateView
         icon={TriangleAlert}
         title={t('crash.title')}

@@ -6,9 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/SettingsContext';
 import { useAssetUri } from '../../hooks/useContent';
 import { resolveApiUrl } from '../../lib/httpClient';
-
-/** The alpha suffix that turns a six-digit hexadecimal colour into its tint. */
-const TINT_ALPHA = '22';
+import { TINT_ALPHA } from '../../styles/theme';
 
 interface PictureProps {
   /** An asset URL from the content. */

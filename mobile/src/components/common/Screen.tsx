@@ -22,9 +22,10 @@ export function Screen({ edges = ['top', 'bottom'], footer, hasDarkTop, children
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const padding = {
     paddingTop: edges.includes('top') ? insets.top : 0,
-    paddingBottom: edges.includes('bottom') && !isAboveTabBar ? insets.bottom : 0,
+    paddingBottom: edges.includes('bottom') ? bottomInset : 0,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -33,14 +34,22 @@ export function Screen({ edges = ['top', 'bottom'], footer, hasDarkTop, children
     <View style={[styles.screen, padding]}>
       <View style={styles.content}>
         {children}
-        <FocusedChrome hasDarkTop={hasDarkTop} />
+        <FocusedOverlays
+          hasDarkTop={hasDarkTop}
+          bottomInset={bottomInset - padding.paddingBottom}
+        />
       </View>
       {footer}
     </View>
   );
 }
 
-function FocusedChrome({ hasDarkTop }: Pick<ScreenProps, 'hasDarkTop'>) {
+interface FocusedOverlaysProps extends Pick<ScreenProps, 'hasDarkTop'> {
+  /** The part of the bottom safe area that the content extends into. */
+  bottomInset: number;
+}
+
+function FocusedOverlays({ hasDarkTop, bottomInset }: FocusedOverlaysProps) {
   const { colorScheme } = useTheme();
   if (!useIsFocused()) {
     return null;
@@ -50,7 +59,7 @@ function FocusedChrome({ hasDarkTop }: Pick<ScreenProps, 'hasDarkTop'>) {
       <StatusBar
         barStyle={hasDarkTop || colorScheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      <Snackbar />
+      <Snackbar bottomInset={bottomInset} />
     </>
   );
 }

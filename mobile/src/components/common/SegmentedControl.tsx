@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyleHook } from '../../styles/createStyleHook';
 import { RADIUS, SPACING } from '../../styles/theme';
@@ -6,12 +6,17 @@ import { AppText } from './AppText';
 import type { ChoiceProps } from './Chips';
 import { Touchable } from './Touchable';
 
+/** Above this text size, segments take the width of their labels and wrap into rows. */
+const MAX_EQUAL_WIDTH_FONT_SCALE = 1.2;
+
 export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > MAX_EQUAL_WIDTH_FONT_SCALE ? 'auto' : 0;
   return (
     <View role="radiogroup" style={styles.track}>
       {options.map(option => {
@@ -24,7 +29,7 @@ export function SegmentedControl<Value extends string | number>({
             disabled={option.isDisabled}
             hitSlop={{ top: 3, bottom: 3 }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, { flexBasis }, isSelected && styles.selectedSegment]}
           >
             <AppText
               variant="label"
@@ -43,14 +48,15 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createStyleHook(({ colors }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
-    borderRadius: RADIUS.pill,
+    borderRadius: SPACING.xl,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 38,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,

@@ -16,7 +16,7 @@ const DISMISS_DISTANCE = 80;
 interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
   title: string;
-  /** Called for a press on the backdrop, a drag down, and Android Back. */
+  /** Called for a press on the backdrop, a drag down, Android Back and VoiceOver's escape. */
   onClose(): void;
   /** Takes the full height without scrolling, for children that hold their own list. */
   isFullHeight?: boolean;
@@ -73,6 +73,7 @@ function SheetContent({ title, onClose, isFullHeight, children }: Omit<SheetProp
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
         <Animated.View
+          onAccessibilityEscape={() => onClose()}
           style={[
             styles.sheet,
             isFullHeight && styles.fullHeight,

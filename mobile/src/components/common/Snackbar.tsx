@@ -6,7 +6,7 @@ import { FLOATING_SHADOW, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export function Snackbar() {
+export function Snackbar({ bottomInset }: { bottomInset: number }) {
   const styles = useStyles();
   const content = useSnackbarContent();
   const showSnackbar = useShowSnackbar();
@@ -21,7 +21,7 @@ export function Snackbar() {
   }
 
   return (
-    <View style={styles.snackbar}>
+    <View style={[styles.snackbar, { bottom: bottomInset + SPACING.md }]}>
       <AppText variant="label" color="onInverseSurface" style={styles.message}>
         {message}
       </AppText>
@@ -41,7 +41,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     position: 'absolute',
     left: SPACING.md,
     right: SPACING.md,
-    bottom: SPACING.md,
+
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.card,

@@ -18,7 +18,11 @@ interface StateViewProps {
 export function StateView({ icon, title, message, action }: StateViewProps) {
   const styles = useStyles();
   return (
-    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={styles.container}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    >
       <View style={styles.circle}>
         <Icon icon={icon} size={48} />
       </View>

@@ -2,17 +2,15 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useInstallActions, useInstallState } from '../../context/InstallContext';
 import { useNetworkState } from '../../context/NetworkContext';
 import { useGuideUpdate } from '../../hooks/useGuideUpdate';
 import { useInstallErrorMessage } from '../../hooks/useInstallErrorMessage';
 import { useAvailableUpdate } from '../../hooks/useLatestVersion';
-import { SPACING } from '../../styles/theme';
-import { Banner } from '../common/Banner';
+import { Banner, BannerActions } from '../common/Banner';
 import { Button } from '../common/Button';
-import { DownloadProgressBar } from './DownloadProgressBar';
+import { InstallProgress } from './InstallProgress';
 
 /** Offers a newer version and follows its installation. Only a press starts a download. */
 export function UpdateBanner() {
@@ -32,18 +30,17 @@ export function UpdateBanner() {
 
   function renderActions(startLabel: string) {
     return (
-      <View style={styles.actions}>
+      <BannerActions>
         <Button label={t('download.later')} variant="text" onPress={postponeUpdate} />
         <Button label={startLabel} onPress={updateGuide} />
-      </View>
+      </BannerActions>
     );
   }
 
   if (installState.status === 'running' && installState.scope === 'guide') {
     return (
       <Banner icon={CloudDownload} title={t('download.update.running')}>
-        <DownloadProgressBar progress={installState.progress} />
-        <Button label={t('common.cancel')} variant="outlined" onPress={cancelInstall} />
+        <InstallProgress progress={installState.progress} />
       </Banner>
     );
   }
@@ -73,7 +70,3 @@ export function UpdateBanner() {
     </Banner>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.xs },
-});

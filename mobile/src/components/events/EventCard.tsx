@@ -10,7 +10,7 @@ import { useEventEntry } from '../../hooks/usePlannerEntry';
 import { useScheduleLabels } from '../../hooks/useScheduleLabels';
 import { useAppNavigation } from '../../navigation/routes';
 import { createStyleHook } from '../../styles/createStyleHook';
-import { RADIUS, SPACING } from '../../styles/theme';
+import { MAX_FIXED_BOX_FONT_SCALE, RADIUS, SPACING } from '../../styles/theme';
 import { getListingInstantMs, isInProgress } from '../../utils/eventSchedule';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -78,7 +78,12 @@ export function EventCard({ event, nowMs }: EventCardProps) {
             iconSize={24}
             style={styles.thumbnail}
           />
-          <AppText variant="small" color="onPrimary" style={styles.date}>
+          <AppText
+            variant="small"
+            color="onPrimary"
+            maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}
+            style={styles.date}
+          >
             {formatDate(getListingInstantMs(event, nowMs), t('events.shortDatePattern'))}
           </AppText>
         </View>

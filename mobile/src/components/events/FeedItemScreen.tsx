@@ -8,14 +8,16 @@ import { useContentStore, useInstallation } from '../../context/ContentContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import { useRecord } from '../../hooks/useContent';
 import { useFeedSync } from '../../hooks/useFeedSync';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { readRecord } from '../../offline/queries';
 import type { ContentRecord, FEED_TABLES } from '../../offline/types';
 import { ContentView } from '../common/ContentView';
-import { CoverPanel, CoverScrollView } from '../common/CoverScrollView';
+import { DetailPage } from '../common/DetailPage';
 import { Picture } from '../common/Picture';
 import { Screen } from '../common/Screen';
 import { FloatingBackButton, ScreenHeader } from '../common/ScreenHeader';
+import { Scrim } from '../common/Scrim';
 import { Skeleton } from '../common/Skeleton';
 
 type FeedTable = (typeof FEED_TABLES)[number];
@@ -35,6 +37,7 @@ export function FeedItemScreen<Table extends FeedTable>({
   getIcon,
   children,
 }: FeedItemScreenProps<Table>) {
+  const { localize } = useFormatters();
   const installation = useInstallation();
   const query = useRecord(table, id);
   const { refresh } = useFeedSync();
@@ -50,17 +53,23 @@ export function FeedItemScreen<Table extends FeedTable>({
       </Screen>
     );
   }
+  const cover = (
+    <>
+      <Picture
+        url={record.imageUrl}
+        icon={getIcon(record)}
+        iconSize={64}
+        style={record.imageUrl ? styles.photo : styles.placeholder}
+      />
+      {record.imageUrl ? <Scrim /> : null}
+    </>
+  );
+
   return (
     <Screen edges={['bottom']}>
-      <CoverScrollView>
-        <Picture
-          url={record.imageUrl}
-          icon={getIcon(record)}
-          iconSize={64}
-          style={record.imageUrl ? styles.photo : styles.placeholder}
-        />
-        <CoverPanel>{children(record)}</CoverPanel>
-      </CoverScrollView>
+      <DetailPage title={localize(record.title)} cover={cover}>
+        {children(record)}
+      </DetailPage>
       <FloatingBackButton />
     </Screen>
   );

@@ -33,7 +33,7 @@ export function NewsList({ news, onRefresh }: NewsListProps) {
         renderItem={({ item, index }) => (
           <NewsCard newsItem={item} isFeatured={index === 0 && item.imageUrl !== null} />
         )}
-        // A notice without an available target opens this list, so its text must be in reach here.
+        // A notice without an available target opens this list, so the list links to its text.
         ListHeaderComponent={<LatestNotice style={styles.notice} />}
         ListEmptyComponent={
           <StateView

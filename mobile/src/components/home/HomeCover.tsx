@@ -14,7 +14,7 @@ import { Landscape } from '../common/Landscape';
 import { Picture } from '../common/Picture';
 import { Scrim } from '../common/Scrim';
 
-const HEIGHT_SHARE = 0.34;
+const HEIGHT_FRACTION = 0.34;
 const SCRIM_HEIGHT = 130;
 
 export function HomeCover() {
@@ -26,11 +26,11 @@ export function HomeCover() {
   const { height } = useWindowDimensions();
 
   return (
-    <View style={{ minHeight: height * HEIGHT_SHARE, paddingTop: insets.top }}>
+    <View style={{ minHeight: height * HEIGHT_FRACTION, paddingTop: insets.top }}>
       {town?.coverPhotoUrl ? (
         <>
           <Picture url={town.coverPhotoUrl} icon={Landmark} style={StyleSheet.absoluteFill} />
-          <Scrim height={insets.top + SCRIM_HEIGHT} />
+          <Scrim height={SCRIM_HEIGHT} />
         </>
       ) : (
         <Landscape />

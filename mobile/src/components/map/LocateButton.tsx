@@ -11,7 +11,7 @@ import { useShowSnackbar } from '../../context/SnackbarContext';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
 import type { MapViewHandle } from '../../services/mapView';
 import { IconButton } from '../common/IconButton';
-import { CAMERA_DURATION_MS, STREET_ZOOM, TOWN_ZOOM } from './camera';
+import { STREET_ZOOM, TOWN_ZOOM, useCameraDurationMs } from './camera';
 
 /** Centres the map on the user, after asking for the permission and waiting for a fix if needed. */
 export function LocateButton({ mapRef }: { mapRef: RefObject<MapViewHandle | null> }) {
@@ -19,6 +19,7 @@ export function LocateButton({ mapRef }: { mapRef: RefObject<MapViewHandle | nul
   const { permission, isUnavailable, requestAccess } = useLocationAccess();
   const showSnackbar = useShowSnackbar();
   const town = useTown();
+  const cameraDurationMs = useCameraDurationMs();
   const [isLocating, setIsLocating] = useState(false);
   const awaitedFix = useLocationState(state => (isLocating ? state.fix : null));
 
@@ -32,7 +33,7 @@ export function LocateButton({ mapRef }: { mapRef: RefObject<MapViewHandle | nul
       return;
     }
     const moveCamera = (lon: number, lat: number, zoom: number) =>
-      mapRef.current?.moveCamera({ center: [lon, lat], zoom }, CAMERA_DURATION_MS);
+      mapRef.current?.moveCamera({ center: [lon, lat], zoom }, cameraDurationMs);
     moveCamera(awaitedFix.lon, awaitedFix.lat, STREET_ZOOM);
     if (town && !isInsideBounds(awaitedFix, town.bounds)) {
       const showTown = () => moveCamera(town.centerLon, town.centerLat, TOWN_ZOOM);
@@ -41,7 +42,7 @@ export function LocateButton({ mapRef }: { mapRef: RefObject<MapViewHandle | nul
         action: { label: t('map.showTown'), onPress: showTown },
       });
     }
-  }, [awaitedFix, isLocating, isUnavailable, mapRef, showSnackbar, t, town]);
+  }, [awaitedFix, cameraDurationMs, isLocating, isUnavailable, mapRef, showSnackbar, t, town]);
 
   async function locateUser() {
     if (permission === 'denied') {

@@ -10,7 +10,7 @@ import { useLanguage, useTheme } from '../../context/SettingsContext';
 import type { Installation } from '../../offline/types';
 import type { CameraTarget, MapViewProps } from '../../services/mapView';
 import { createStyleHook } from '../../styles/createStyleHook';
-import { SPACING } from '../../styles/theme';
+import { MAX_FIXED_BOX_FONT_SCALE, SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { TOWN_ZOOM } from './camera';
 import { PIN_IMAGES } from './pinImages';
@@ -82,7 +82,7 @@ function InstalledMap({
       />
       <AppText
         color="mutedText"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}
         style={[styles.attribution, { bottom: bottomInset + SPACING.sm }]}
       >
         {t('map.attribution')}

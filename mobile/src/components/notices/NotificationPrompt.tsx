@@ -1,13 +1,11 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useInstallation } from '../../context/ContentContext';
 import { useSettings } from '../../context/SettingsContext';
 import { usePermission } from '../../hooks/usePermission';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
-import { SPACING } from '../../styles/theme';
-import { Banner } from '../common/Banner';
+import { Banner, BannerActions } from '../common/Banner';
 import { Button } from '../common/Button';
 
 /** iOS shows its permission prompt only once, so the app gives the reason first, after the download. */
@@ -23,18 +21,14 @@ export function NotificationPrompt() {
   }
   return (
     <Banner icon={BellRing} title={t('notices.prompt.title')} message={t('notices.prompt.message')}>
-      <View style={styles.actions}>
+      <BannerActions>
         <Button
           variant="text"
           label={t('notices.prompt.decline')}
           onPress={() => updateSettings({ notificationsOn: false })}
         />
         <Button label={t('notices.prompt.allow')} onPress={() => void requestPermission()} />
-      </View>
+      </BannerActions>
     </Banner>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
-});

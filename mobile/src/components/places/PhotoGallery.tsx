@@ -10,9 +10,8 @@ import { Picture } from '../common/Picture';
 import { Scrim } from '../common/Scrim';
 import { useCategoryStyle } from './categoryStyle';
 
-const HEIGHT_SHARE = 0.38;
+const HEIGHT_FRACTION = 0.38;
 const ICON_SIZE = 64;
-const SCRIM_FADE_HEIGHT = 56;
 
 /** Pages through a place's photos, or shows its category icon if it has none. */
 export function PhotoGallery({ place }: { place: Place }) {
@@ -22,7 +21,7 @@ export function PhotoGallery({ place }: { place: Place }) {
   const windowSize = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
   const width = windowSize.width - insets.left - insets.right;
-  const size = { width, height: windowSize.height * HEIGHT_SHARE };
+  const size = { width, height: windowSize.height * HEIGHT_FRACTION };
   const total = place.photoUrls.length;
 
   if (total === 0) {
@@ -48,7 +47,7 @@ export function PhotoGallery({ place }: { place: Place }) {
           />
         )}
       />
-      <Scrim height={insets.top + SCRIM_FADE_HEIGHT} />
+      <Scrim />
       {total > 1 && (
         <View aria-hidden style={styles.counter}>
           <AppText variant="small" color="onInverseSurface">

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useQrScan } from '../../hooks/useQrScan';
+import { MAX_FIXED_BOX_FONT_SCALE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { ScanResultSheet } from './ScanResultSheet';
@@ -26,7 +27,12 @@ export function ScannerCamera({ onError }: { onError(): void }) {
         onError={onError}
       />
       <Viewfinder>
-        <AppText variant="bodyStrong" color="onInverseSurface" style={styles.hint}>
+        <AppText
+          variant="bodyStrong"
+          color="onInverseSurface"
+          maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}
+          style={styles.hint}
+        >
           {t('scanner.hint')}
         </AppText>
         <IconButton

@@ -19,8 +19,9 @@ import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
+import { ErrorText } from '../common/ErrorText';
 import { ListRow } from '../common/ListRow';
-import { DownloadProgressBar } from '../download/DownloadProgressBar';
+import { InstallProgress } from '../download/InstallProgress';
 import { SettingsSection } from './SettingsSection';
 
 export function OfflineDataSection() {
@@ -57,28 +58,18 @@ export function OfflineDataSection() {
 function UpdateControls({ isInstalled }: { isInstalled: boolean }) {
   const { t } = useTranslation();
   const { isOnline, isCellular } = useNetworkState();
-  const { cancelInstall } = useInstallActions();
   const navigation = useAppNavigation();
   const installState = useInstallState();
   const updateGuide = useGuideUpdate();
   const getErrorMessage = useInstallErrorMessage();
 
   if (installState.status === 'running') {
-    return (
-      <>
-        <DownloadProgressBar progress={installState.progress} />
-        <Button label={t('common.cancel')} variant="outlined" onPress={cancelInstall} />
-      </>
-    );
+    return <InstallProgress progress={installState.progress} />;
   }
   const hasFailed = installState.status === 'failed';
   return (
     <>
-      {hasFailed && (
-        <AppText variant="caption" color="danger" aria-live="polite">
-          {getErrorMessage(installState.error)}
-        </AppText>
-      )}
+      {hasFailed && <ErrorText message={getErrorMessage(installState.error)} />}
       {!isOnline && (
         <AppText variant="caption" color="mutedText">
           {t('settings.updateOffline')}

@@ -8,13 +8,13 @@ import { createStyleHook } from '../../styles/createStyleHook';
 import { SPACING } from '../../styles/theme';
 import type { Course } from '../../utils/course';
 import { AppText } from '../common/AppText';
-import { CoverPanel, CoverScrollView } from '../common/CoverScrollView';
+import { DetailPage } from '../common/DetailPage';
 import { CourseMap } from './CourseMap';
 import { ElevationProfile } from './ElevationProfile';
 import { LocationDeniedNote, StartWalkButton } from './StartWalkButton';
 import { WaypointList } from './WaypointList';
 
-/** A longer name would push the figures off the first screen. */
+/** A longer name would push the metrics off the first screen. */
 const MAX_LARGE_TITLE_LENGTH = 24;
 
 interface CourseDetailProps extends PropsWithChildren {
@@ -38,23 +38,20 @@ export function CourseDetail({
   const title = localize(course.name);
   return (
     <>
-      <CoverScrollView>
-        <CourseMap course={course} title={title} />
-        <CoverPanel>
-          <View style={styles.titleRow}>
-            <AppText
-              variant={isNarrow || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            <View>{titleAccessory}</View>
-          </View>
-          {children}
-          {elevationsM && <ElevationProfile coordinates={coordinates} elevationsM={elevationsM} />}
-          <WaypointList course={course} title={waypointsTitle} />
-        </CoverPanel>
-      </CoverScrollView>
+      <DetailPage title={title} cover={<CourseMap course={course} title={title} />}>
+        <View style={styles.titleRow}>
+          <AppText
+            variant={isNarrow || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <View>{titleAccessory}</View>
+        </View>
+        {children}
+        {elevationsM && <ElevationProfile coordinates={coordinates} elevationsM={elevationsM} />}
+        <WaypointList course={course} title={waypointsTitle} />
+      </DetailPage>
       <View style={styles.footer}>
         <LocationDeniedNote />
         <StartWalkButton course={course} />

@@ -13,7 +13,7 @@ import { TownMap } from '../map/TownMap';
 import { createCourseOverlay, createFittingCamera } from './trailOverlays';
 import { useCourseMarkers } from './useCourseMarkers';
 
-const HEIGHT_SHARE = 0.42;
+const HEIGHT_FRACTION = 0.42;
 
 /** A still map that scrolls with its screen, and a button that opens an interactive one. */
 export function CourseMap({ course, title }: { course: Course; title: string }) {
@@ -38,7 +38,7 @@ export function CourseMap({ course, title }: { course: Course; title: string }) 
   };
 
   return (
-    <View style={{ height: height * HEIGHT_SHARE }}>
+    <View style={{ height: height * HEIGHT_FRACTION }}>
       <TownMap
         {...mapProps}
         isInteractive={false}

@@ -16,14 +16,12 @@ import { View } from 'react-native';
 
 import { useLanguage } from '../../context/SettingsContext';
 import { createStyleHook } from '../../styles/createStyleHook';
-import { MIN_TARGET_SIZE, RADIUS } from '../../styles/theme';
+import { MAX_FIXED_BOX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
 
 const DAYS_PER_WEEK = 7;
-/** Seven columns share the width of the screen. */
-const MAX_DAY_SCALE = 1.4;
 
 /** `value` and `minimum` are calendar days as `yyyy-MM-dd`, so no time zone applies. */
 interface DatePickerProps {
@@ -59,7 +57,7 @@ export function DatePicker({ value, minimum, onChange }: DatePickerProps) {
             <AppText
               variant="label"
               color={isSelected ? 'onPrimary' : 'text'}
-              maxFontSizeMultiplier={MAX_DAY_SCALE}
+              maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}
             >
               {date.getDate()}
             </AppText>
@@ -90,7 +88,11 @@ export function DatePicker({ value, minimum, onChange }: DatePickerProps) {
       <View aria-hidden style={styles.grid}>
         {dates.slice(0, DAYS_PER_WEEK).map(date => (
           <View key={date.getDay()} style={styles.column}>
-            <AppText variant="small" color="mutedText" maxFontSizeMultiplier={MAX_DAY_SCALE}>
+            <AppText
+              variant="small"
+              color="mutedText"
+              maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}
+            >
               {format(date, 'cccccc', { locale })}
             </AppText>
           </View>

@@ -54,6 +54,7 @@ export function JunctionPicker({ nodes, onSelect }: JunctionPickerProps) {
         <FlashList
           data={matches}
           keyExtractor={node => node.id}
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (

@@ -2,13 +2,12 @@ import type { LatLon } from '@okolo/common/trailGeometry';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../../context/SettingsContext';
 import type { TrailNetwork, TrailNode } from '../../offline/trailNetwork';
 import type { MapViewHandle } from '../../services/mapView';
 import type { Course } from '../../utils/course';
-import { CAMERA_DURATION_MS } from '../map/camera';
+import { useCameraDurationMs } from '../map/camera';
 import { TownMap } from '../map/TownMap';
 import {
   createCourseOverlay,
@@ -45,7 +44,7 @@ export function NetworkMap({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const mapRef = useRef<MapViewHandle>(null);
-  const isMotionReduced = useReducedMotion();
+  const cameraDurationMs = useCameraDurationMs();
   const camera = useMemo(() => {
     const coordinates =
       course?.coordinates ?? network.segments.flatMap(segment => segment.geometry);
@@ -67,8 +66,8 @@ export function NetworkMap({
   );
 
   useEffect(() => {
-    mapRef.current?.moveCamera(camera, isMotionReduced ? 0 : CAMERA_DURATION_MS);
-  }, [camera, isMotionReduced]);
+    mapRef.current?.moveCamera(camera, cameraDurationMs);
+  }, [camera, cameraDurationMs]);
 
   return (
     <TownMap

@@ -15,6 +15,7 @@ import { MAX_TRIP_NAME_LENGTH, plannedTripSchema } from '../../utils/plannerItem
 import type { TripRoute } from '../../utils/tripPlanning';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ErrorText } from '../common/ErrorText';
 import { Sheet } from '../common/Sheet';
 import { DatePicker } from './DatePicker';
 
@@ -68,20 +69,14 @@ export function SaveTripSheet({ isOpen, route, defaultName, onClose }: SaveTripS
           style={[styles.input, !parsedName.success && styles.invalidInput]}
         />
         {!parsedName.success && (
-          <AppText role="alert" variant="caption" color="danger">
-            {t('trips.form.invalidName', { maxLength: MAX_TRIP_NAME_LENGTH })}
-          </AppText>
+          <ErrorText message={t('trips.form.invalidName', { maxLength: MAX_TRIP_NAME_LENGTH })} />
         )}
       </View>
       <View>
         <AppText variant="label">{t('trips.form.date')}</AppText>
         <DatePicker value={date} minimum={today} onChange={setDate} />
       </View>
-      {status === 'failed' && (
-        <AppText role="alert" variant="caption" color="danger">
-          {t('common.saveFailed')}
-        </AppText>
-      )}
+      {status === 'failed' && <ErrorText message={t('common.saveFailed')} />}
       <Button
         label={t('trips.form.submit')}
         isDisabled={!parsedName.success}

@@ -25,10 +25,10 @@ export function TrailCard({ trail }: { trail: MappedTrail }) {
   const { t } = useTranslation();
   const { localize, formatDistance } = useFormatters();
   const navigation = useAppNavigation();
-  const figures = [formatDistance(trail.lengthKm * 1000), formatDuration(trail.durationMin)];
+  const metrics = [formatDistance(trail.lengthKm * 1000), formatDuration(trail.durationMin)];
   const formatSummary = (gainPrefix: string) =>
     [
-      ...figures,
+      ...metrics,
       ...(isGainKnown(trail) ? [`${gainPrefix}\u00A0${trail.elevationGainM}\u00A0m`] : []),
     ].join(' · ');
 
@@ -54,6 +54,6 @@ export function TrailCard({ trail }: { trail: MappedTrail }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1, gap: SPACING.xs },
 });

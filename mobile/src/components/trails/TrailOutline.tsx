@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { useTheme } from '../../context/SettingsContext';
-import { RADIUS } from '../../styles/theme';
+import { RADIUS, TINT_ALPHA } from '../../styles/theme';
 import { createOutlinePath } from '../../utils/chartPaths';
 import type { Course } from '../../utils/course';
 import { CASING_COLOR } from './trailOverlays';
@@ -11,8 +11,6 @@ import { CASING_COLOR } from './trailOverlays';
 const WIDTH = 84;
 const HEIGHT = 76;
 const MARGIN = 12;
-/** The alpha suffix that turns a six-digit hexadecimal colour into its tint. */
-const TINT_ALPHA = '1F';
 
 /** The trail's shape in its colour. */
 export function TrailOutline({ course }: { course: Course }) {

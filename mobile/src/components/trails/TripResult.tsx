@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { SPACING } from '../../styles/theme';
+import { MIN_TARGET_SIZE, SPACING } from '../../styles/theme';
 import type { Course } from '../../utils/course';
 import type { TripRoute } from '../../utils/tripPlanning';
 import { AppText } from '../common/AppText';
@@ -12,7 +12,7 @@ import { Button } from '../common/Button';
 import { Touchable } from '../common/Touchable';
 import { SaveTripSheet } from './SaveTripSheet';
 import { LocationDeniedNote, StartWalkButton } from './StartWalkButton';
-import { TripFigures } from './TripFigures';
+import { TripMetrics } from './TripMetrics';
 
 export function TripResult({ route, course }: { route: TripRoute; course: Course }) {
   const { t } = useTranslation();
@@ -21,10 +21,10 @@ export function TripResult({ route, course }: { route: TripRoute; course: Course
   const [isSaveOpen, setIsSaveOpen] = useState(false);
   return (
     <>
-      <TripFigures route={route} />
+      <TripMetrics route={route} />
       <Touchable
         aria-expanded={isListExpanded}
-        hitSlop={SPACING.md}
+        style={styles.junctions}
         onPress={() => setIsListExpanded(!isListExpanded)}
       >
         <AppText variant="caption" color="mutedText" numberOfLines={isListExpanded ? undefined : 2}>
@@ -53,6 +53,7 @@ export function TripResult({ route, course }: { route: TripRoute; course: Course
 }
 
 const styles = StyleSheet.create({
+  junctions: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', marginVertical: -SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

@@ -2,9 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useLocationState } from '../../context/LocationContext';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -17,8 +16,9 @@ import type { TrailProgress } from '../../utils/trailTracker';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { useAnnouncement } from '../common/useAnnouncement';
 
-/** GPS does not justify a finer figure. */
+/** The distance to the trail is rounded to the accuracy of GPS. */
 const DISTANCE_STEP_M = 10;
 
 /** Says why the walk is not advancing: no permission, no usable fix, or off the trail. */
@@ -84,7 +84,7 @@ function AlertCard({ icon, title, message, isWarning, onPress }: AlertCardProps)
   const styles = useStyles();
   const color = isWarning ? 'onWarning' : 'text';
 
-  useEffect(() => void AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <Card

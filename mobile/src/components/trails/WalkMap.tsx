@@ -4,7 +4,6 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useInstallation } from '../../context/ContentContext';
 import { useLocationState } from '../../context/LocationContext';
@@ -16,7 +15,7 @@ import { SPACING } from '../../styles/theme';
 import { computeOffsetsM, slicePolyline } from '../../utils/polyline';
 import { NoGuideView } from '../common/ContentView';
 import { IconButton } from '../common/IconButton';
-import { CAMERA_DURATION_MS } from '../map/camera';
+import { useCameraDurationMs } from '../map/camera';
 import { TownMap } from '../map/TownMap';
 import {
   createCourseOverlay,
@@ -67,7 +66,7 @@ export function WalkMap({ walk, bottomInset }: WalkMapProps) {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const installation = useInstallation();
-  const isMotionReduced = useReducedMotion();
+  const cameraDurationMs = useCameraDurationMs();
   const mapRef = useRef<MapViewHandle>(null);
   const [isFollowing, setIsFollowing] = useState(true);
   const fix = useLocationState(state => state.fix);
@@ -97,9 +96,9 @@ export function WalkMap({ walk, bottomInset }: WalkMapProps) {
       const camera: CameraTarget = followedFix
         ? { center: [followedFix.lon, followedFix.lat], zoom: FOLLOW_ZOOM, padding }
         : overviewCamera;
-      mapRef.current?.moveCamera(camera, isMotionReduced ? 0 : CAMERA_DURATION_MS);
+      mapRef.current?.moveCamera(camera, cameraDurationMs);
     }
-  }, [bottomInset, followedFix, isFollowing, isMotionReduced, overviewCamera]);
+  }, [bottomInset, followedFix, isFollowing, cameraDurationMs, overviewCamera]);
 
   if (!installation) {
     return <NoGuideView />;

@@ -20,8 +20,9 @@ import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { CATEGORY_ICONS } from '../places/categoryStyle';
-import { Figures } from './Figures';
+import { Metrics } from './Metrics';
 
 /** A waypoint this close counts as reached. */
 const WAYPOINT_RANGE_M = 15;
@@ -44,8 +45,8 @@ export function WalkProgressPanel({ walk }: { walk: Walk }) {
       <AppText variant="heading" numberOfLines={2}>
         {localize(course.name)}
       </AppText>
-      <Figures
-        figures={[
+      <Metrics
+        metrics={[
           { value: formatDistance(remainingM), label: t('walk.remainingDistance') },
           { value: formatDuration(remainingMin), label: t('walk.remainingTime') },
           { value: formatDistance(walkedM), label: t('walk.walkedDistance') },
@@ -111,19 +112,19 @@ export function WalkFinishPanel({ walk }: { walk: Walk }) {
   const styles = useStyles();
   const { localize, formatDistance } = useFormatters();
   const { endWalk } = useWalkStore();
+  useAnnouncement(t('walk.event.finished'));
   return (
     <>
-      <View aria-live="polite" style={styles.finish}>
+      <View style={styles.finish}>
         <View style={styles.finishIcon}>
           <Icon icon={Flag} size={32} />
         </View>
         <AppText variant="heading" style={styles.centered}>
           {t('walk.event.finished')}
         </AppText>
-        <AppText
-          color="mutedText"
-          style={styles.centered}
-        >{`${localize(walk.course.name)} · ${formatDistance(walk.lengthM)}`}</AppText>
+        <AppText color="mutedText" style={styles.centered}>
+          {localize(walk.course.name)} · {formatDistance(walk.lengthM)}
+        </AppText>
       </View>
       <Button label={t('walk.done')} onPress={endWalk} />
     </>

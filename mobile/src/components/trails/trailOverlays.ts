@@ -12,7 +12,7 @@ export const CASING_COLOR = '#FFFFFF';
 /** The walked part of a course, and the network behind a planned route. */
 export const INACTIVE_LINE_COLOR = '#7B8491';
 
-/** More junctions than this would bury the lines until the map is zoomed in. */
+/** Above this count, junctions are drawn small and unlabelled until the map is zoomed in. */
 const MAX_OVERVIEW_JUNCTION_COUNT = 20;
 
 interface MapLine {

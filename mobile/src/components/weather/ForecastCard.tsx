@@ -11,7 +11,7 @@ import { Card } from '../common/Card';
 import { ConditionIcon } from './ConditionIcon';
 
 const BAR_HEIGHT = 6;
-/** Above this text size, the words need the room of the bars. */
+/** Above this text size, the bars are omitted to leave their width to the text. */
 const MAX_BAR_FONT_SCALE = 1.3;
 
 interface ForecastCardProps {

@@ -9,7 +9,7 @@ import { useTimeZone } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { useWeather } from '../../hooks/useWeather';
 import { useAppNavigation } from '../../navigation/routes';
-import { SPACING, TYPOGRAPHY } from '../../styles/theme';
+import { SPACING } from '../../styles/theme';
 import { formatTemperature } from '../../utils/temperature';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -62,7 +62,9 @@ function WeatherSummary({ snapshot, isStale }: WeatherSummaryProps) {
   return (
     <>
       <ConditionIcon code={snapshot.conditionCode} size={32} />
-      <AppText style={TYPOGRAPHY.title}>{formatTemperature(snapshot.tempC)}</AppText>
+      <AppText variant="title" role="none">
+        {formatTemperature(snapshot.tempC)}
+      </AppText>
       <View style={styles.text}>
         <AppText variant="label">{t(`weather.conditions.${snapshot.conditionCode}`)}</AppText>
         {isStale && <Badge tone="warning" label={t('weather.stale')} />}

@@ -54,7 +54,7 @@ export const audio = defineTranslations({
     pause: 'Wstrzymaj',
     playing: 'Odtwarzanie',
     ended: 'Koniec nagrania',
-    skip: { back: 'Cofnij o 15 sekund', forward: 'Przewiń o 15 sekund' },
+    skip: { back: 'Cofnij o 15 sekund', forward: 'Do przodu o 15 sekund' },
     position: 'Pozycja odtwarzania',
     elapsed: '{{position}} z {{duration}}',
     remaining: 'Pozostało {{time}}',
@@ -124,7 +124,7 @@ export const audio = defineTranslations({
     },
     autoPlay: {
       label: 'Automatisch abspielen',
-      description: 'Eine Geschichte beginnt, sobald Sie ihre Station erreichen.',
+      description: 'Eine Geschichte beginnt, sobald Sie die Station erreichen.',
       needsLocation: 'Benötigt Ihren Standort, um Stationen zu erkennen.',
     },
     download: {
@@ -166,7 +166,7 @@ export const audio = defineTranslations({
     autoPlay: {
       label: 'Automatické přehrávání',
       description: 'Příběh se spustí, jakmile dojdete k jeho zastavení.',
-      needsLocation: 'Potřebuje vaši polohu, aby poznalo, že jste na místě.',
+      needsLocation: 'K rozpoznání zastavení je potřeba vaše poloha.',
     },
     download: {
       title: 'Chybějí nahrávky',

@@ -17,10 +17,10 @@ export const browser = defineTranslations({
   pl: {
     reload: 'Odśwież',
     openExternally: 'Otwórz w przeglądarce',
-    openFailed: 'Żadna przeglądarka nie otworzyła tej strony.',
+    openFailed: 'Nie udało się otworzyć strony w przeglądarce.',
     loading: 'Wczytywanie strony',
     insecure: 'Niezabezpieczona',
-    refused: 'Tutaj otwierają się tylko linki http i https.',
+    refused: 'Tutaj można otwierać tylko linki http i https.',
     offline: { title: 'Jesteś offline', message: 'Ta strona wymaga połączenia z internetem.' },
     error: {
       title: 'Strona się nie wczytała',
@@ -33,7 +33,7 @@ export const browser = defineTranslations({
     openFailed: 'Kein Browser konnte die Seite öffnen.',
     loading: 'Seite wird geladen',
     insecure: 'Nicht sicher',
-    refused: 'Hier öffnen sich nur http- und https-Links.',
+    refused: 'Hier lassen sich nur http- und https-Links öffnen.',
     offline: { title: 'Sie sind offline', message: 'Diese Seite braucht eine Internetverbindung.' },
     error: {
       title: 'Die Seite wurde nicht geladen',

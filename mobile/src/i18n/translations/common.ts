@@ -11,7 +11,6 @@ export const common = defineTranslations({
     loading: 'Loading',
     clearSearch: 'Clear search',
     openSettings: 'Open settings',
-    allowLocation: 'Allow location',
     saveFailed: 'The change could not be saved on this phone.',
     loadFailed: {
       title: 'This could not be loaded',
@@ -34,7 +33,6 @@ export const common = defineTranslations({
     loading: 'Wczytywanie',
     clearSearch: 'Wyczyść wyszukiwanie',
     openSettings: 'Otwórz ustawienia',
-    allowLocation: 'Zezwól na lokalizację',
     saveFailed: 'Nie udało się zapisać zmiany w telefonie.',
     loadFailed: {
       title: 'Nie udało się wczytać',
@@ -57,7 +55,6 @@ export const common = defineTranslations({
     loading: 'Wird geladen',
     clearSearch: 'Suche löschen',
     openSettings: 'Einstellungen öffnen',
-    allowLocation: 'Standort erlauben',
     saveFailed: 'Die Änderung konnte auf diesem Telefon nicht gespeichert werden.',
     loadFailed: {
       title: 'Laden fehlgeschlagen',
@@ -80,7 +77,6 @@ export const common = defineTranslations({
     loading: 'Načítání',
     clearSearch: 'Vymazat hledání',
     openSettings: 'Otevřít nastavení',
-    allowLocation: 'Povolit polohu',
     saveFailed: 'Změnu se nepodařilo uložit do telefonu.',
     loadFailed: {
       title: 'Načtení se nezdařilo',

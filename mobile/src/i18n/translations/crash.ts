@@ -8,17 +8,18 @@ export const crash = defineTranslations({
   },
   pl: {
     title: 'Coś poszło nie tak',
-    message: 'Okolo musiało się zatrzymać. Planer i pobrany przewodnik są bezpieczne.',
+    message: 'W aplikacji Okolo wystąpił błąd. Planer i pobrany przewodnik są bezpieczne.',
     restart: 'Uruchom ponownie',
   },
   de: {
     title: 'Etwas ist schiefgelaufen',
-    message: 'Okolo musste anhalten. Ihr Planer und der Reiseführer bleiben erhalten.',
+    message:
+      'In Okolo ist ein Fehler aufgetreten. Ihr Planer und der Reiseführer bleiben erhalten.',
     restart: 'Neu starten',
   },
   cs: {
     title: 'Něco se pokazilo',
-    message: 'Okolo se muselo zastavit. Plánovač i stažený průvodce zůstaly zachovány.',
+    message: 'V aplikaci Okolo došlo k chybě. Plánovač i stažený průvodce zůstaly zachovány.',
     restart: 'Spustit znovu',
   },
 });

@@ -145,7 +145,7 @@ export const download = defineTranslations({
       corrupt:
         'Soubor dorazil poškozený. Pokud tato Wi-Fi vyžaduje přihlášení, nejprve se přihlaste.',
       storage: 'Data se nepodařilo uložit do telefonu.',
-      insufficientStorage: 'Nedostatek místa. Ke stažení je potřeba {{size}} volného místa.',
+      insufficientStorage: 'Úložiště je plné. Ke stažení je potřeba {{size}} volného místa.',
       unsupportedFormat: 'Tento průvodce vyžaduje novější verzi Okolo. Aktualizujte aplikaci.',
     },
     update: {

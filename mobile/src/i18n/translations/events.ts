@@ -43,7 +43,7 @@ export const events = defineTranslations({
   pl: {
     title: 'Aktualności i wydarzenia',
     tabs: { news: 'Aktualności', events: 'Wydarzenia' },
-    filters: { today: 'Dziś', week: 'W tym tygodniu', all: 'Wszystkie' },
+    filters: { today: 'Dziś', week: 'Ten tydzień', all: 'Wszystkie' },
     offline: 'Jesteś offline. Widzisz ostatnio zapisane treści.',
     refreshFailed: 'Nie udało się sprawdzić nowości. Widzisz ostatnio zapisane treści.',
     refresh: 'Odśwież',

@@ -65,15 +65,15 @@ export const notices = defineTranslations({
     open: { place: 'Zum Ort', event: 'Zum Termin', news: 'Weiterlesen' },
     prompt: {
       title: 'Nichts mehr verpassen',
-      message: 'Erhalten Sie Sperrungen und Warnungen als Mitteilung.',
+      message: 'Lassen Sie sich bei Sperrungen und Warnungen benachrichtigen.',
       allow: 'Erlauben',
       decline: 'Nein, danke',
     },
     settings: {
-      title: 'Mitteilungen',
-      description: 'Hinweise der Stadt',
-      allow: 'Mitteilungen erlauben',
-      denied: 'Mitteilungen für Okolo sind in den Einstellungen des Telefons ausgeschaltet.',
+      title: 'Benachrichtigungen',
+      description: 'Mitteilungen der Stadt',
+      allow: 'Benachrichtigungen erlauben',
+      denied: 'Benachrichtigungen für Okolo sind in den Einstellungen des Telefons ausgeschaltet.',
     },
   },
   cs: {

@@ -195,7 +195,7 @@ export const places = defineTranslations({
       message: 'Bylo odstraněno, nebo přibude s příští aktualizací.',
     },
     away: '{{distance}} odtud',
-    showOnMap: 'Ukázat na mapě',
+    showOnMap: 'Na mapě',
     call: 'Zavolat {{phone}}',
     website: 'Otevřít web',
     callFailed: 'Z tohoto zařízení nelze volat. Číslo je {{phone}}.',

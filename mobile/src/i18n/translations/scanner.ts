@@ -60,7 +60,7 @@ export const scanner = defineTranslations({
     permission: {
       title: 'Kamera erlauben',
       message:
-        'Okolo liest mit der Kamera QR-Codes auf Schildern und Tafeln. Es speichert keine Bilder.',
+        'Okolo liest mit der Kamera QR-Codes auf Schildern und Tafeln. Bilder werden nicht gespeichert.',
       deniedTitle: 'Kamerazugriff ist aus',
       allow: 'Weiter',
     },
@@ -76,13 +76,13 @@ export const scanner = defineTranslations({
     torchOff: 'Vypnout svítilnu',
     textTitle: 'Naskenovaný text',
     refusedTitle: 'Tento odkaz nelze otevřít',
-    refusedMessage: 'Okolo otevírá jen webové adresy začínající na http nebo https.',
+    refusedMessage: 'Aplikace otevírá jen webové adresy začínající na http nebo https.',
     copy: 'Kopírovat',
     copied: 'Zkopírováno',
     scanAgain: 'Skenovat znovu',
     permission: {
       title: 'Povolte fotoaparát',
-      message: 'Okolo čte fotoaparátem QR kódy na cedulích a tabulkách. Žádné snímky neukládá.',
+      message: 'Aplikace čte fotoaparátem QR kódy na cedulích a tabulkách. Žádné snímky neukládá.',
       deniedTitle: 'Přístup k fotoaparátu je vypnutý',
       allow: 'Pokračovat',
     },

@@ -124,7 +124,7 @@ export const settings = defineTranslations({
       software: 'Software',
       privacy: 'Soukromí',
       privacyMessage:
-        'Okolo nevyžaduje účet. Vaše poloha a plánovač zůstávají v telefonu. Hlášení o pádech s vámi nejsou spojena.',
+        'Aplikace Okolo nevyžaduje účet. Vaše poloha a plánovač zůstávají v telefonu. Hlášení o pádech s vámi nejsou spojena.',
     },
   },
 });

@@ -82,7 +82,7 @@ export const walk = defineTranslations({
     },
     paused: { title: 'Prowadzenie wstrzymane', message: 'Dotknij, aby zezwolić na lokalizację.' },
     noFix: { title: 'Ustalanie pozycji', message: 'Sprawdź, czy lokalizacja jest włączona.' },
-    weakFix: { title: 'Słaby sygnał GPS', message: 'Postęp wznowi się, gdy sygnał się poprawi.' },
+    weakFix: { title: 'Słaby sygnał GPS', message: 'Prowadzenie wróci, gdy sygnał się poprawi.' },
     end: {
       action: 'Zakończ wędrówkę',
       title: 'Zakończyć wędrówkę?',
@@ -116,7 +116,7 @@ export const walk = defineTranslations({
       reversed: 'Sie stehen am anderen Ende, daher wurde die Richtung umgekehrt.',
       finished: 'Geschafft!',
     },
-    offTrail: 'Er liegt {{distance}} {{direction}}',
+    offTrail: 'Der Weg liegt {{distance}} {{direction}}',
     direction: {
       north: 'nördlich',
       northEast: 'nordöstlich',

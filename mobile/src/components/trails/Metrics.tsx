@@ -4,11 +4,11 @@ import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 
 /** A row of large values, each with its caption. It wraps on a narrow screen. */
-export function Figures({ figures }: { figures: { value: string; label: string }[] }) {
+export function Metrics({ metrics }: { metrics: { value: string; label: string }[] }) {
   return (
     <View style={styles.row}>
-      {figures.map(({ value, label }) => (
-        <View key={label} accessible aria-label={`${value} ${label}`} style={styles.figure}>
+      {metrics.map(({ value, label }) => (
+        <View key={label} accessible aria-label={`${value} ${label}`} style={styles.metric}>
           <AppText variant="subheading" role="none">
             {value}
           </AppText>
@@ -23,5 +23,5 @@ export function Figures({ figures }: { figures: { value: string; label: string }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: { flexGrow: 1 },
+  metric: { flexGrow: 1 },
 });

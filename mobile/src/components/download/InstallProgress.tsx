@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useInstallActions } from '../../context/InstallContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ByteProgress } from '../../offline/assetDownloader';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { ProgressBar } from '../common/ProgressBar';
 
-/** `progress` is null until the package has named the missing files. */
-export function DownloadProgressBar({ progress }: { progress: ByteProgress | null }) {
+/** The running download with its Cancel button. `progress` is null until the size is known. */
+export function InstallProgress({ progress }: { progress: ByteProgress | null }) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const fraction = progress ? progress.receivedBytes / progress.totalBytes : 0;
+  const { cancelInstall } = useInstallActions();
+  const fraction = progress?.totalBytes ? progress.receivedBytes / progress.totalBytes : 0;
   const status = progress
     ? t('download.progress', {
         received: formatBytes(progress.receivedBytes),
@@ -22,7 +25,7 @@ export function DownloadProgressBar({ progress }: { progress: ByteProgress | nul
   return (
     <View style={styles.container}>
       <ProgressBar fraction={fraction} label={t('download.progressLabel')} />
-      <View style={styles.figures}>
+      <View style={styles.status}>
         <AppText variant="caption" color="mutedText">
           {status}
         </AppText>
@@ -30,11 +33,12 @@ export function DownloadProgressBar({ progress }: { progress: ByteProgress | nul
           {Math.floor(fraction * 100)}%
         </AppText>
       </View>
+      <Button label={t('common.cancel')} variant="outlined" onPress={cancelInstall} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
-  figures: { flexDirection: 'row', justifyContent: 'space-between' },
+  status: { flexDirection: 'row', justifyContent: 'space-between' },
 });
