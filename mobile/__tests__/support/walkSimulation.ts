@@ -72,11 +72,11 @@ export function createUniformNoise(seed: number, amplitudeM: number): NoiseSourc
 /** An error that drifts slowly, as a real receiver's does, up to `amplitudeM` on each axis. */
 export function createCorrelatedNoise(seed: number, amplitudeM: number): NoiseSource {
   const getRandom = createRandomSource(seed);
-  const drift = (errorM: number) =>
+  const applyDrift = (errorM: number) =>
     Math.max(-amplitudeM, Math.min(amplitudeM, errorM + (getRandom() * amplitudeM) / 4));
   let error: PlanePoint = [0, 0];
   return () => {
-    error = [drift(error[0]), drift(error[1])];
+    error = [applyDrift(error[0]), applyDrift(error[1])];
     return error;
   };
 }

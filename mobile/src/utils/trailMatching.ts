@@ -14,6 +14,8 @@ const SKIPPED_PASS_COST = 20;
 const STEP_MISMATCH_WEIGHT = 0.5;
 /** GPS cannot separate two passes that are closer together than this. */
 const LATERAL_TOLERANCE_M = 10;
+/** Fixes closer together than this repeat the same GPS error, so their lateral cost is reduced. */
+const INDEPENDENT_STEP_M = 10;
 /** Bounds the work per fix on a recorded track, whose jitter yields many projections. */
 const MAX_HYPOTHESIS_COUNT = 8;
 
@@ -45,6 +47,7 @@ export function advanceHypotheses(
   const jumpCost = Math.max(MIN_JUMP_COST, JUMP_COST_PER_ACCURACY_M * accuracyM);
   const toleratedDistanceM =
     findNearestProjection(projections).distanceM + Math.max(LATERAL_TOLERANCE_M, accuracyM);
+  const lateralWeight = Math.min(1, expectedStepM / INDEPENDENT_STEP_M);
 
   const ranked = projections
     .map(projection => {
@@ -55,7 +58,8 @@ export function advanceHypotheses(
           from => from.cost + computeStepCost(offsetM - from.offsetM, expectedStepM),
         ),
       );
-      return { offsetM, cost: transitionCost + Math.max(0, distanceM - toleratedDistanceM) };
+      const lateralCost = lateralWeight * Math.max(0, distanceM - toleratedDistanceM);
+      return { offsetM, cost: transitionCost + lateralCost };
     })
     .sort((first, second) => first.cost - second.cost)
     .slice(0, MAX_HYPOTHESIS_COUNT);

@@ -140,6 +140,15 @@ describe('progress', () => {
     expectRemainingM(walkPath(tracker, '0,0 200,0 200,30 170,30'), 170);
   });
 
+  it('keeps its pass while the fixes drift onto a later pass 14 m beside it', () => {
+    const tracker = createTracker(parsePath('0,0 400,0 400,100 -100,100 -100,14 380,14'));
+    const driftingPoints = samplePath(parsePath('0,0 150,0 170,14 230,14'), 1.4);
+
+    driftingPoints.forEach(point => tracker.update(createFixAt(point)));
+
+    expectRemainingM(tracker.getProgress(), tracker.lengthM - 230);
+  });
+
   it('increases the remaining distance when the walker turns back', () => {
     expectRemainingM(walkPath(createTracker(LINE), '0,0 500,0 470,0'), 530);
   });
