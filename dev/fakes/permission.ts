@@ -1,6 +1,6 @@
-import type { PermissionGate, PermissionStatus } from '@okolo/mobile/src/services/permissions';
+import type { PermissionService, PermissionStatus } from '@okolo/mobile/src/services/permissions';
 
-export interface FakePermission extends PermissionGate {
+export interface FakePermission extends PermissionService {
   setPermission(status: PermissionStatus): void;
   /** Sets the user's answer to the next system prompt. The default is `granted`. */
   setPromptAnswer(status: PermissionStatus): void;

@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { setImmediate } from 'node:timers/promises';
 import { DeviceEventEmitter } from 'react-native';
 
 import { createAudioService } from '../../src/native/audio';
@@ -6,7 +7,8 @@ import { createAudioService } from '../../src/native/audio';
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
 const TRACK = { uri: 'file:///story.m4a', title: 'The siege', artist: 'Okolo' };
-const PLAYER_METHODS = `addListener removeAllListeners play pause remove release setPlaybackRate
+const PLAYER_METHODS =
+  `addListener removeAllListeners play pause remove release seekTo setPlaybackRate
   setActiveForLockScreen clearLockScreenControls`.split(/\s+/);
 
 function setUpAudio() {
@@ -70,6 +72,20 @@ it('stays paused when the audio session cannot be activated', () => {
   audio.playTrack(TRACK);
 
   expect(states).toEqual(['paused']);
+});
+
+it('resumes only after a pending seek has completed', async () => {
+  const { audio, player } = setUpAudio();
+  const calls = [];
+  audio.playTrack(TRACK);
+  player.seekTo.mockImplementation(() => setImmediate().then(() => calls.push('seekCompleted')));
+  player.play.mockImplementation(() => calls.push('play'));
+
+  audio.seekTo(30);
+  audio.resume();
+  await setImmediate();
+
+  expect(calls).toEqual(['seekCompleted', 'play']);
 });
 
 it('pauses when headphones are unplugged on Android', () => {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setImmediate } from 'node:timers/promises';
 import { Platform } from 'react-native';
 import { checkMultiple, requestMultiple } from 'react-native-permissions';
 
@@ -38,6 +39,16 @@ it('reports an earlier refusal on Android, whose check cannot', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   await refusePermission();
   jest.mocked(checkMultiple).mockResolvedValue({ fine: 'denied' });
+
+  expect(await locationPermission.getPermission()).toBe('denied');
+});
+
+it('reports the refusal to a check that starts while the prompt is open', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.mocked(checkMultiple).mockResolvedValue({ fine: 'denied' });
+  jest.mocked(requestMultiple).mockImplementationOnce(() => setImmediate({ fine: 'denied' }));
+
+  void locationPermission.requestPermission();
 
   expect(await locationPermission.getPermission()).toBe('denied');
 });

@@ -1,3 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { BackHandler } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import type { WebViewProps } from '../services/webView';
@@ -12,8 +15,25 @@ export function NativeWebView({
   onLoadEnd,
   onError,
 }: WebViewProps) {
+  const isFocused = useIsFocused();
+  const webViewRef = useRef<WebView>(null);
+  const [canGoBack, setCanGoBack] = useState(false);
+
+  // Android's Back button navigates the page history before it closes the screen.
+  useEffect(() => {
+    if (!canGoBack || !isFocused) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      webViewRef.current?.goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [canGoBack, isFocused]);
+
   return (
     <WebView
+      ref={webViewRef}
       source={{ uri: url }}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={request => shouldLoadUrl(request.url)}
@@ -22,7 +42,10 @@ export function NativeWebView({
       // A page must not inherit the app's camera permission. On Android patches/ enforces this.
       mediaCapturePermissionGrantType="deny"
       allowsBackForwardNavigationGestures
-      onNavigationStateChange={state => onNavigate(state.url)}
+      onNavigationStateChange={state => {
+        setCanGoBack(state.canGoBack);
+        onNavigate(state.url);
+      }}
       onLoadEnd={() => onLoadEnd()}
       onError={() => onError()}
       onContentProcessDidTerminate={() => onError()}

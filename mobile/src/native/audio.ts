@@ -36,6 +36,7 @@ export function createAudioService(): AudioService {
   const listeners = new Set<(status: PlaybackStatus) => void>();
   let player: AudioPlayer | undefined;
   let playbackRate = 1;
+  let pendingSeek: Promise<void> = Promise.resolve();
 
   function emitStatus(status: PlaybackStatus): void {
     listeners.forEach(listener => listener(status));
@@ -90,8 +91,12 @@ export function createAudioService(): AudioService {
       startPlayback();
     },
     pause: () => player?.pause(),
-    resume: startPlayback,
-    seekTo: positionSec => void player?.seekTo(positionSec),
+    // Seeking is asynchronous, and iOS ignores `play` while the position is at the track's end.
+    resume: () => void pendingSeek.then(startPlayback),
+    seekTo(positionSec) {
+      // iOS defaults both tolerances to infinity. Releasing the player can reject the seek.
+      pendingSeek = player?.seekTo(positionSec, 0, 0).catch(() => {}) ?? pendingSeek;
+    },
     setPlaybackRate(rate) {
       playbackRate = rate;
       player?.setPlaybackRate(rate);

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import {
   checkMultiple,
@@ -10,60 +11,74 @@ import {
   type PermissionStatus as SystemStatus,
 } from 'react-native-permissions';
 
-import type { PermissionGate } from '../services/permissions';
+import type { PermissionService } from '../services/permissions';
 
-type ReadStatuses = () => Promise<SystemStatus[]>;
+type StatusReader = () => Promise<SystemStatus[]>;
 
-/** The gate is open if any one of its system permissions is granted. */
-function createGate(name: string, check: ReadStatuses, request: ReadStatuses): PermissionGate {
+/** Reports `granted` if any one of the statuses is `granted`. */
+function createPermissionService(
+  name: string,
+  checkStatuses: StatusReader,
+  requestStatuses: StatusReader,
+): PermissionService {
   // The library's `denied` means "can be requested". On Android a check also reports it after a
   // refusal, so the refusal is stored.
   const refusalKey = `permissionRefused.${name}`;
   const isRefusalStored = async () =>
     Platform.OS === 'android' && (await AsyncStorage.getItem(refusalKey)) !== null;
 
+  // Closing Android's prompt resumes the app, whose check must see the stored refusal.
+  const mutex = new Mutex();
+
   return {
-    async getPermission() {
-      const statuses = await check();
-      if (statuses.includes('granted')) {
-        await AsyncStorage.removeItem(refusalKey);
-        return 'granted';
-      }
-      return statuses.includes('denied') && !(await isRefusalStored()) ? 'undetermined' : 'denied';
-    },
-    async requestPermission() {
-      if ((await request()).includes('granted')) {
-        return 'granted';
-      }
-      await AsyncStorage.setItem(refusalKey, 'true');
-      return 'denied';
-    },
+    getPermission: () =>
+      mutex.runExclusive(async () => {
+        const statuses = await checkStatuses();
+        if (statuses.includes('granted')) {
+          await AsyncStorage.removeItem(refusalKey);
+          return 'granted';
+        }
+        const canRequest = statuses.includes('denied') && !(await isRefusalStored());
+        return canRequest ? 'undetermined' : 'denied';
+      }),
+    requestPermission: () =>
+      mutex.runExclusive(async () => {
+        if ((await requestStatuses()).includes('granted')) {
+          return 'granted';
+        }
+        await AsyncStorage.setItem(refusalKey, 'true');
+        return 'denied';
+      }),
   };
 }
 
-function createSystemGate(name: string, ios: Permission[], android: Permission[]): PermissionGate {
+function createPlatformPermission(
+  name: string,
+  ios: Permission[],
+  android: Permission[],
+): PermissionService {
   const permissions = Platform.OS === 'ios' ? ios : android;
-  return createGate(
+  return createPermissionService(
     name,
     async () => Object.values(await checkMultiple(permissions)),
     async () => Object.values(await requestMultiple(permissions)),
   );
 }
 
-export const locationPermission = createSystemGate(
+export const locationPermission = createPlatformPermission(
   'location',
   [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE],
   // Android 12 lets the user grant only the approximate location, and requires both in a request.
   [PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION, PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION],
 );
 
-export const cameraPermission = createSystemGate(
+export const cameraPermission = createPlatformPermission(
   'camera',
   [PERMISSIONS.IOS.CAMERA],
   [PERMISSIONS.ANDROID.CAMERA],
 );
 
-export const notificationPermission = createGate(
+export const notificationPermission = createPermissionService(
   'notifications',
   async () => [(await checkNotifications()).status],
   async () => [(await requestNotifications(['alert', 'sound'])).status],

@@ -11,7 +11,7 @@ import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
-import type { PermissionGate } from './permissions';
+import type { PermissionService } from './permissions';
 import type { PushGateway } from './pushGateway';
 import type { QrCameraViewProps } from './qrCameraView';
 import type { WebViewProps } from './webView';
@@ -27,7 +27,7 @@ export interface Services {
   notifications: NotificationService;
   pushGateway: PushGateway;
   network: NetworkService;
-  camera: PermissionGate;
+  camera: PermissionService;
   device: DeviceService;
   crashReports: CrashReportService;
   MapView: ComponentType<MapViewProps>;

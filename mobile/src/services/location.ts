@@ -1,4 +1,4 @@
-import type { PermissionGate } from './permissions';
+import type { PermissionService } from './permissions';
 import type { Unsubscribe } from './subscription';
 
 export interface LocationFix {
@@ -8,7 +8,7 @@ export interface LocationFix {
 }
 
 /** Foreground location only. */
-export interface LocationService extends PermissionGate {
+export interface LocationService extends PermissionService {
   /** `onUnavailable` reports that no provider delivers fixes, such as with GPS switched off. */
   watchPosition(onFix: (fix: LocationFix) => void, onUnavailable: () => void): Unsubscribe;
 }

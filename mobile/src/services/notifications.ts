@@ -1,4 +1,4 @@
-import type { PermissionGate } from './permissions';
+import type { PermissionService } from './permissions';
 import type { Unsubscribe } from './subscription';
 
 export type NotificationData = Record<string, string>;
@@ -14,7 +14,7 @@ export interface LocalNotification {
   data: NotificationData;
 }
 
-export interface NotificationService extends PermissionGate {
+export interface NotificationService extends PermissionService {
   showNotification(notification: LocalNotification): Promise<void>;
   /** Rejects if `timestampMs` is in the past. Android keeps at most 50 pending notifications. */
   scheduleNotification(notification: LocalNotification, timestampMs: number): Promise<void>;
