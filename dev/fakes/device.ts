@@ -6,17 +6,20 @@ export interface FakeDevice extends DeviceService {
   openedUrls: string[];
   systemSettingsOpenCount: number;
   vibrationCount: number;
-  isKeptAwake: boolean;
+  readonly isKeptAwake: boolean;
 }
 
 export function createFakeDevice(): FakeDevice {
+  let keepAwakeCount = 0;
   const device: FakeDevice = {
     preferredLanguages: ['en'],
     clipboardText: null,
     openedUrls: [],
     systemSettingsOpenCount: 0,
     vibrationCount: 0,
-    isKeptAwake: false,
+    get isKeptAwake() {
+      return keepAwakeCount > 0;
+    },
     getAppVersion: () => '1.0.0',
     getPreferredLanguages: () => device.preferredLanguages,
     copyText(text) {
@@ -31,8 +34,9 @@ export function createFakeDevice(): FakeDevice {
     vibrate() {
       device.vibrationCount += 1;
     },
-    setKeepAwake(isEnabled) {
-      device.isKeptAwake = isEnabled;
+    keepScreenAwake() {
+      keepAwakeCount += 1;
+      return () => void (keepAwakeCount -= 1);
     },
   };
   return device;

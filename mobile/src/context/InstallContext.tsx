@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, type PropsWithChildren, useEffect, useMemo, useRef, useState } from 'react';
 
+import { useKeepAwake } from '../hooks/useKeepAwake';
 import { LATEST_VERSION_QUERY_KEY } from '../hooks/useLatestVersion';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { fetchLatestVersion } from '../lib/latestVersion';
@@ -41,6 +42,8 @@ export function InstallProvider({ children }: PropsWithChildren) {
   const controllerRef = useRef<AbortController | null>(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
+  // iOS suspends the app when the screen locks, which would fail the download.
+  useKeepAwake(state.status === 'running');
 
   const actions = useMemo<InstallActions>(() => {
     async function runDownload(

@@ -5,6 +5,7 @@ import { getVersion } from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
 
 import type { DeviceService } from '../services/device';
+import { createUuid } from '../utils/uuid';
 
 export const deviceService: DeviceService = {
   getAppVersion: getVersion,
@@ -13,8 +14,10 @@ export const deviceService: DeviceService = {
   openUrl: url => Linking.openURL(url),
   openSystemSettings: () => Linking.openSettings(),
   vibrate: () => Vibration.vibrate(),
-  setKeepAwake(isEnabled) {
-    // Both reject on Android once the activity is gone, and with it the screen to keep awake.
-    (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(() => {});
+  keepScreenAwake() {
+    const tag = createUuid();
+    // Both calls reject on Android after the activity is destroyed.
+    activateKeepAwakeAsync(tag).catch(() => {});
+    return () => void deactivateKeepAwake(tag).catch(() => {});
   },
 };

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './subscription';
+
 export interface DeviceService {
   getAppVersion(): string;
   /** Returns ISO 639-1 codes in the user's order of preference. */
@@ -7,5 +9,6 @@ export interface DeviceService {
   openUrl(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;
   vibrate(): void;
-  setKeepAwake(isEnabled: boolean): void;
+  /** Prevents the screen lock until every caller has called the returned function. */
+  keepScreenAwake(): Unsubscribe;
 }
