@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, type PropsWithChildren, useEffect, useMemo, useState } from 'react';
 
 import { useRequiredContext } from '../hooks/useRequiredContext';
+import { syncTownTimeZone } from '../lib/townTimeZone';
 import { type ContentStore, createContentStore } from '../offline/contentStore';
 import { readInstallation } from '../offline/queries';
 import type { Installation, Town } from '../offline/types';
@@ -13,6 +14,7 @@ export const CONTENT_QUERY_KEY = 'content';
 interface ContentValue {
   store: ContentStore;
   installation: Installation | null;
+  timeZone: string | null;
 }
 
 const ContentContext = createContext<ContentValue | null>(null);
@@ -26,9 +28,15 @@ export function ContentProvider({ children }: PropsWithChildren) {
       queryClient.invalidateQueries({ queryKey: [CONTENT_QUERY_KEY] }),
     ),
   );
-  const { data: installation = null, isFetched } = useQuery({
+  const { data, isFetched } = useQuery({
     queryKey: [CONTENT_QUERY_KEY, 'installation'],
-    queryFn: () => readInstallation(store.database),
+    queryFn: async () => {
+      const installation = await readInstallation(store.database);
+      return {
+        installation,
+        timeZone: await syncTownTimeZone(services.storage, installation?.town),
+      };
+    },
     staleTime: Infinity,
   });
 
@@ -38,7 +46,10 @@ export function ContentProvider({ children }: PropsWithChildren) {
     }
   }, [isFetched, store]);
 
-  const value = useMemo(() => ({ store, installation }), [store, installation]);
+  const value = useMemo(
+    () => ({ store, installation: null, timeZone: null, ...data }),
+    [store, data],
+  );
   return isFetched && <ContentContext value={value}>{children}</ContentContext>;
 }
 
@@ -53,4 +64,9 @@ export function useInstallation(): Installation | null {
 
 export function useTown(): Town | null {
   return useInstallation()?.town ?? null;
+}
+
+/** Returns null until the first install. The value survives "Delete offline data". */
+export function useTownTimeZone(): string | null {
+  return useRequiredContext(ContentContext, 'ContentContext').timeZone;
 }

@@ -2,13 +2,13 @@ import { type Localized, resolveLocalized } from '@okolo/common/localized';
 import { formatTownTime, type Instant } from '@okolo/common/townTime';
 import { useMemo } from 'react';
 
-import { useTown } from '../context/ContentContext';
+import { useTownTimeZone } from '../context/ContentContext';
 import { useLanguage } from '../context/SettingsContext';
 import { formatBytes, formatDistance } from '../utils/format';
 
-/** Returns the town's time zone, or the device's while no guide is installed. */
+/** Returns the town's time zone, or the device's until the first install. */
 export function useTimeZone(): string {
-  return useTown()?.timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  return useTownTimeZone() ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 /** Returns formatters for the current language and the town's time zone. */
