@@ -32,7 +32,8 @@ module.exports = {
       roots: ['<rootDir>/mobile', '<rootDir>/dev/fakes'],
       testMatch: ['**/*.test.ts?(x)'],
       resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/mobile/jest.setup.js'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/mobile/jest.setup.js'],
     },
     {
       ...sharedOptions,

@@ -1,3 +1,5 @@
+const { cleanup } = require('@testing-library/react-native/pure');
+
 require('react-native-reanimated').setUpTests();
 
 jest.mock(
@@ -12,3 +14,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 3000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// Testing Library's own hook yields to the event loop before it unmounts, so the app's pending
+// timers would update state outside `act`. This hook runs first.
+afterEach(cleanup);
