@@ -7,12 +7,13 @@ import { ContentProvider } from './src/context/ContentContext';
 import { InstallProvider } from './src/context/InstallContext';
 import { LocationProvider } from './src/context/LocationContext';
 import { NetworkProvider } from './src/context/NetworkContext';
+import { PlannerProvider } from './src/context/PlannerContext';
 import { PlaybackProvider } from './src/context/PlaybackContext';
 import { QueryProvider } from './src/context/QueryProvider';
-import { ResidentsProvider } from './src/context/ResidentsProvider';
 import { ServicesContext } from './src/context/ServicesContext';
 import { SettingsProvider } from './src/context/SettingsContext';
 import { SnackbarProvider } from './src/context/SnackbarContext';
+import { SyncEffects } from './src/context/SyncEffects';
 import { WalkProvider } from './src/context/WalkContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services';
@@ -42,11 +43,12 @@ function GuideApp() {
             <ContentProvider>
               <InstallProvider>
                 <PlaybackProvider>
-                  <ResidentsProvider>
+                  <PlannerProvider>
+                    <SyncEffects />
                     <WalkProvider>
                       <RootNavigator />
                     </WalkProvider>
-                  </ResidentsProvider>
+                  </PlannerProvider>
                 </PlaybackProvider>
               </InstallProvider>
             </ContentProvider>

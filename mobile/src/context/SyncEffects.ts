@@ -1,22 +1,10 @@
-import type { PropsWithChildren } from 'react';
-
 import { useFeedSync } from '../hooks/useFeedSync';
 import { useNotices } from '../hooks/useNotices';
 import { usePushNotices } from '../hooks/usePushNotices';
 import { useReminderSync } from '../hooks/useReminderSync';
-import { PlannerProvider } from './PlannerContext';
 
-/** Provides the planner, and keeps the feed, notices and reminders current on every screen. */
-export function ResidentsProvider({ children }: PropsWithChildren) {
-  return (
-    <PlannerProvider>
-      <SyncEffects />
-      {children}
-    </PlannerProvider>
-  );
-}
-
-function SyncEffects() {
+/** Keeps the feed, notices and reminders current on every screen. It renders nothing. */
+export function SyncEffects() {
   const feed = useFeedSync();
   const notices = useNotices();
   useReminderSync();
