@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createPhotoUrl } from '../support/assets';
 import { createPlace } from '../support/factories';
-import { createGatedHandler } from '../support/faults';
+import { createDeferredHandler } from '../support/faults';
 import { readInstalledVersion } from '../support/installation';
 import { createFreshPhone } from '../support/phone';
 import { launchApp, pressButton, pressByRole } from '../support/renderApp';
@@ -24,7 +24,7 @@ async function startGermanDownload() {
 describe('acceptance check 1: fresh install, online', () => {
   it('shows a progress bar until the download finishes', async () => {
     const { server } = await launchFreshApp();
-    const photo = createGatedHandler(photoUrl);
+    const photo = createDeferredHandler(photoUrl);
     server.setRoute(`GET ${photoUrl}`, photo.handler);
 
     await startGermanDownload();

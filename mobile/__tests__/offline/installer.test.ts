@@ -4,7 +4,7 @@ import { createAssetUrl, createPhotoUrl, describeAsset } from '../support/assets
 import { createAudioStop, createLocalized, createPlace } from '../support/factories';
 import {
   createDroppedResponse,
-  createGatedHandler,
+  createDeferredHandler,
   createSlowResponse,
   createStalledResponse,
 } from '../support/faults';
@@ -73,7 +73,7 @@ describe('a successful update', () => {
 
   it('completes although a newer version is published meanwhile', async () => {
     const { phone, update } = await createOutdatedPhone();
-    const photo = createGatedHandler(newPhotoUrl);
+    const photo = createDeferredHandler(newPhotoUrl);
     phone.server.setRoute(NEW_PHOTO_ROUTE, () => {
       phone.server.publishVersion({ places: [] });
       photo.release();

@@ -38,12 +38,12 @@ export function createSlowResponse(url: string, delayPerByteMs: number): Respons
   );
 }
 
-/** Holds every request until `release` is called. */
-export function createGatedHandler(url: string) {
+/** Defers every response until `release` is called. */
+export function createDeferredHandler(url: string) {
   let release = () => {};
-  const gate = new Promise<void>(resolve => (release = resolve));
+  const released = new Promise<void>(resolve => (release = resolve));
   return {
     release,
-    handler: () => gate.then(() => new Response(new Uint8Array(getAssetBytes(url)))),
+    handler: () => released.then(() => new Response(new Uint8Array(getAssetBytes(url)))),
   };
 }

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import { CONTENT_QUERY_KEY, useContentStore } from '../context/ContentContext';
 import { useServices } from '../context/ServicesContext';
-import { getAssetPath } from '../offline/assets';
+import { getAssetPath, sumBytes } from '../offline/assets';
 import { readRecord, readRecords } from '../offline/queries';
 import type { ContentTable } from '../offline/types';
 
@@ -43,7 +43,7 @@ export function useStoredFiles({ isEnabled = true } = {}) {
       const entries = await files.listFiles();
       return {
         paths: new Set(entries.map(entry => entry.path)),
-        totalBytes: entries.reduce((sum, entry) => sum + entry.sizeBytes, 0),
+        totalBytes: sumBytes(entries),
       };
     },
     staleTime: Infinity,

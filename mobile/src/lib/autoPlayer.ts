@@ -13,7 +13,7 @@ interface AutoPlayOptions {
   isInForeground(): boolean;
 }
 
-/** Starts the nearest unheard stop in range whenever the position changes or the player stops. */
+/** Starts the nearest unplayed stop in range whenever the position changes or the player stops. */
 export function startAutoPlay(options: AutoPlayOptions): Unsubscribe {
   const { stops, townName, location, playback, isInForeground } = options;
   let fix = location.getState().fix;
@@ -27,11 +27,11 @@ export function startAutoPlay(options: AutoPlayOptions): Unsubscribe {
     if (!fix || isAudible(status) || !isInForeground()) {
       return;
     }
-    // A pause asks for silence, so only a stop that the user reaches afterwards ends it.
-    const isSilenced = (stop: GuideStop) =>
+    // During a pause, only a stop whose radius the user enters afterwards starts.
+    const isSuppressed = (stop: GuideStop) =>
       status === 'paused' && fixBeforePause !== null && isWithinRadius(stop, fixBeforePause);
     const candidates = stops.filter(
-      stop => stop.isDownloaded && !playback.hasPlayed(stop.id) && !isSilenced(stop),
+      stop => stop.isDownloaded && !playback.hasPlayed(stop.id) && !isSuppressed(stop),
     );
     const stop = findStopInRange(candidates, fix);
     if (stop) {

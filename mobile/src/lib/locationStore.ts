@@ -3,12 +3,13 @@ import { type Coordinates, getDistanceM } from '@okolo/common/geo';
 import type { LocationFix, LocationService } from '../services/location';
 import type { PermissionStatus } from '../services/permissions';
 import type { Unsubscribe } from '../services/subscription';
+import { createObservableState } from './observableState';
 
 /** A smaller movement is GPS noise, and would only make sorted lists jitter. */
 const STABLE_POSITION_STEP_M = 10;
 
 export interface LocationState {
-  /** Null until the system has answered. */
+  /** Null until the permission has been read. */
   permission: PermissionStatus | null;
   fix: LocationFix | null;
   /** Follows `fix` in steps of `STABLE_POSITION_STEP_M`. */
@@ -21,29 +22,27 @@ export type LocationStore = ReturnType<typeof createLocationStore>;
 
 /** Holds the position outside React, so that a fix re-renders only its subscribers. */
 export function createLocationStore(location: LocationService) {
-  const listeners = new Set<() => void>();
-  let state: LocationState = {
+  const { getState, setState, subscribe } = createObservableState<LocationState>({
     permission: null,
     fix: null,
     stablePosition: null,
     isUnavailable: false,
-  };
+  });
   let isForeground = false;
   let stopWatching: Unsubscribe | null = null;
 
   function updateState(changes: Partial<LocationState>) {
-    state = { ...state, ...changes };
-    listeners.forEach(listener => listener());
+    setState({ ...getState(), ...changes });
   }
 
   function handleFix(fix: LocationFix) {
-    const previous = state.stablePosition;
+    const previous = getState().stablePosition;
     const hasMoved = !previous || getDistanceM(previous, fix) >= STABLE_POSITION_STEP_M;
     updateState({ fix, stablePosition: hasMoved ? fix : previous, isUnavailable: false });
   }
 
   function syncWatcher() {
-    if (isForeground && state.permission === 'granted') {
+    if (isForeground && getState().permission === 'granted') {
       stopWatching ??= location.watchPosition(handleFix, () =>
         updateState({ isUnavailable: true }),
       );
@@ -62,12 +61,8 @@ export function createLocationStore(location: LocationService) {
   }
 
   return {
-    getState: () => state,
-
-    subscribe(listener: () => void): Unsubscribe {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    getState,
+    subscribe,
 
     requestPermission: () => location.requestPermission().then(applyPermission),
 

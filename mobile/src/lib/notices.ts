@@ -1,17 +1,15 @@
 import type { ApiSchemas } from '@okolo/common/api';
-import { LANGUAGES } from '@okolo/common/localized';
 import { z, type ZodType } from 'zod';
 
 import type { Services } from '../services';
 import type { KeyValueStorage } from '../services/keyValueStorage';
+import { localizedSchema } from '../utils/localizedSchema';
 import { readStoredValue, writeStoredValue } from './storedValue';
 
 type Notice = ApiSchemas['Notice'];
 type NoticeList = ApiSchemas['NoticeList'];
 
 const STORAGE_KEY = 'notices';
-
-const localizedSchema = z.record(z.enum(LANGUAGES), z.string());
 
 const noticeListSchema: ZodType<NoticeList> = z.object({
   items: z.array(

@@ -3,6 +3,7 @@ import type { GuideStop } from '../offline/audioGuide';
 import type { Services } from '../services';
 import type { PlaybackStatus } from '../services/audio';
 import type { Unsubscribe } from '../services/subscription';
+import { createObservableState } from './observableState';
 
 export interface PlaybackState {
   /** The stop whose recording is loaded, as it was when playback started. */
@@ -20,37 +21,36 @@ export function isAudible(status: PlaybackState['status']): boolean {
 
 /** Holds the player's state outside React, so that its progress re-renders only subscribers. */
 export function createPlaybackStore({ audio, files }: Pick<Services, 'audio' | 'files'>) {
-  const listeners = new Set<() => void>();
   const playedStopIds = new Set<string>();
-  let state: PlaybackState = { stop: null, status: 'idle', positionSec: 0, rate: 1 };
+  const { getState, setState, subscribe } = createObservableState<PlaybackState>({
+    stop: null,
+    status: 'idle',
+    positionSec: 0,
+    rate: 1,
+  });
 
   function updateState(changes: Partial<PlaybackState>) {
-    state = { ...state, ...changes };
-    listeners.forEach(listener => listener());
+    setState({ ...getState(), ...changes });
   }
 
   const getAssetUri = (url: string) => files.getFileUri(getAssetPath(url));
 
   function seekTo(targetSec: number) {
-    if (!state.stop) {
+    const { stop, status } = getState();
+    if (!stop) {
       return;
     }
-    const hasEnded = state.status === 'ended';
-    const positionSec = Math.min(Math.max(targetSec, 0), state.stop.durationSec);
+    const positionSec = Math.min(Math.max(targetSec, 0), stop.durationSec);
     audio.seekTo(positionSec);
     updateState({ positionSec });
-    if (hasEnded && positionSec < state.stop.durationSec) {
+    if (status === 'ended' && positionSec < stop.durationSec) {
       audio.resume();
     }
   }
 
   return {
-    getState: () => state,
-
-    subscribe(listener: () => void): Unsubscribe {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    getState,
+    subscribe,
 
     /** Follows the player until the returned function is called, which also stops it. */
     connectPlayer(): Unsubscribe {
@@ -82,7 +82,7 @@ export function createPlaybackStore({ audio, files }: Pick<Services, 'audio' | '
     pause: () => audio.pause(),
     resume: () => audio.resume(),
     seekTo,
-    seekBy: (deltaSec: number) => seekTo(state.positionSec + deltaSec),
+    seekBy: (deltaSec: number) => seekTo(getState().positionSec + deltaSec),
 
     setRate(rate: number) {
       audio.setPlaybackRate(rate);

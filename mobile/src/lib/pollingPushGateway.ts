@@ -113,7 +113,7 @@ export function createPollingPushGateway(dependencies: Dependencies): PushGatewa
   }
 
   function pollNotices() {
-    // A failure leaves the cursor in place, so the next poll delivers the same notices.
+    // A failure leaves the cursor unchanged, so the next poll delivers the same notices.
     deliverPendingNotices(dependencies, dispatchNotice).catch(() => undefined);
   }
 

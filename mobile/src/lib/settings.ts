@@ -20,7 +20,8 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 function selectSupportedLanguage(preferredLanguages: string[]): Language {
-  const isSupported = (code: string): code is Language => LANGUAGES.some(known => known === code);
+  const isSupported = (code: string): code is Language =>
+    LANGUAGES.some(language => language === code);
   return preferredLanguages.find(isSupported) ?? 'en';
 }
 

@@ -1,6 +1,5 @@
 import type { Services } from '../services';
 import type { LocationFix } from '../services/location';
-import type { Unsubscribe } from '../services/subscription';
 import { type Course, reverseCourse } from '../utils/course';
 import {
   createTrailTracker,
@@ -8,6 +7,7 @@ import {
   type TrailProgress,
   type TrailTracker,
 } from '../utils/trailTracker';
+import { createObservableState } from './observableState';
 import { deleteWalk, loadWalk, saveWalk, saveWalkOffset, type StoredWalk } from './walkStorage';
 
 /** Progress is stored in steps of this length instead of at every fix. */
@@ -29,15 +29,13 @@ export function createWalkStore({
   storage,
   crashReports,
 }: Pick<Services, 'storage' | 'crashReports'>) {
-  const listeners = new Set<() => void>();
-  let walk: Walk | null = null;
+  const {
+    getState: getWalk,
+    setState: setWalk,
+    subscribe,
+  } = createObservableState<Walk | null>(null);
   let tracker: TrailTracker | null = null;
   let savedOffsetM: number | null = null;
-
-  function setWalk(nextWalk: Walk | null) {
-    walk = nextWalk;
-    listeners.forEach(listener => listener());
-  }
 
   /** A walk continues in memory when storage fails. */
   function reportError(error: Error): null {
@@ -57,6 +55,7 @@ export function createWalkStore({
   }
 
   function reverseWalk() {
+    const walk = getWalk();
     if (!walk) {
       return;
     }
@@ -77,6 +76,7 @@ export function createWalkStore({
   }
 
   function applyFix(fix: LocationFix): WalkEvent | null {
+    const walk = getWalk();
     if (!walk || !tracker || walk.progress.isFinished) {
       return null;
     }
@@ -96,17 +96,13 @@ export function createWalkStore({
   }
 
   return {
-    getWalk: () => walk,
-
-    subscribe(listener: () => void): Unsubscribe {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    getWalk,
+    subscribe,
 
     /** Resumes the stored walk, and resolves to whether there was one. */
     async restoreWalk(): Promise<boolean> {
       const storedWalk = await loadWalk(storage).catch(reportError);
-      if (!storedWalk || walk) {
+      if (!storedWalk || getWalk()) {
         return false;
       }
       trackWalk(storedWalk);

@@ -43,7 +43,7 @@ export async function loadStoredWeather(storage: KeyValueStorage): Promise<Weath
   return (await readStoredValue(storage, STORAGE_KEY, cacheSchema))?.snapshot ?? null;
 }
 
-/** Sends a request only if a refresh is due. A failure leaves the stored snapshot in place. */
+/** Sends a request only if a refresh is due. A failure leaves the stored snapshot unchanged. */
 export async function refreshStoredWeather({
   httpClient,
   storage,

@@ -38,14 +38,14 @@ export interface DownloadOptions {
 
 type DownloadServices = Pick<Services, 'files' | 'httpClient'>;
 
-/** Aborts `controller` together with `signal`, and returns the function that ends the link. */
+/** Aborts `controller` together with `signal`, and returns the function that removes the listener. */
 function linkAbort(signal: AbortSignal, controller: AbortController): () => void {
-  const abort = () => controller.abort();
+  const abortController = () => controller.abort();
   if (signal.aborted) {
-    abort();
+    abortController();
   }
-  signal.addEventListener('abort', abort);
-  return () => signal.removeEventListener('abort', abort);
+  signal.addEventListener('abort', abortController);
+  return () => signal.removeEventListener('abort', abortController);
 }
 
 /** Fails after `REQUEST_TIMEOUT_MS` without bytes. A slow transfer has no time limit. */
@@ -72,12 +72,12 @@ async function downloadWithStallTimeout(files: FileService, request: DownloadReq
   }
 }
 
-/** Downloads to a temporary path, and moves the file into place only if its SHA-256 matches. */
-export async function downloadAsset(
+/** Downloads to a temporary path, and moves the file to `asset.path` only if its SHA-256 matches. */
+async function downloadAsset(
   { files, httpClient }: DownloadServices,
   asset: PackageAsset,
   signal: AbortSignal,
-  onProgress: (receivedBytes: number) => void = () => {},
+  onProgress: (receivedBytes: number) => void,
 ): Promise<void> {
   validateAssetPath(asset);
   const partialPath = PARTIAL_DIRECTORY + asset.path;

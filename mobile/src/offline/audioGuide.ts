@@ -3,8 +3,8 @@ import { type Language, resolveLanguage, resolveLocalized } from '@okolo/common/
 
 import type { DatabaseService } from '../services/database';
 import type { FileService } from '../services/files';
-import { findMissingAssets, getAssetPath, isAssetNeeded, sumBytes } from './assets';
-import { readAssets, readRecord, readRecords } from './queries';
+import { findMissingAssets, getAssetPath, sumBytes } from './assets';
+import { readRecord, readRecordings, readRecords } from './queries';
 import type { ContentRecord, Place } from './types';
 
 /** An AudioStop resolved for one language. */
@@ -60,8 +60,6 @@ export async function readMissingAudioBytes(
   files: FileService,
   language: Language,
 ): Promise<number> {
-  const recordings = (await readAssets(database, 'package')).filter(
-    asset => asset.kind === 'audio' && isAssetNeeded(asset, language),
-  );
+  const recordings = await readRecordings(database, language);
   return sumBytes(await findMissingAssets(files, recordings));
 }

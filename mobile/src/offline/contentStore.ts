@@ -33,7 +33,7 @@ export function createContentStore(
     void onChange();
   });
   const installerServices = { ...services, database };
-  // File operations run in turn, so that a cleanup never deletes what a download is writing.
+  // File operations run sequentially, so that a cleanup never deletes what a download is writing.
   const fileMutex = new Mutex();
 
   /** A failed cleanup only wastes space until the next one, so it fails no operation. */

@@ -6,11 +6,11 @@ import { downloadAssets, type DownloadOptions, PARTIAL_DIRECTORY } from './asset
 import { findMissingAssets, isAssetNeeded, sumBytes } from './assets';
 import { InstallError } from './installError';
 import { createPackageAsset, parsePackage, validateFormatVersion } from './packageFile';
-import { readAssets, readReferencedPaths } from './queries';
+import { readRecordings, readReferencedPaths } from './queries';
 import { createAssetStatements, createPackageStatements } from './statements';
 import type { ContentVersion, PackageAsset } from './types';
 
-/** Room for the SQLite tables and their journal. */
+/** Space for the SQLite tables and their journal. */
 const DATABASE_RESERVE_BYTES = 5_000_000;
 
 export type InstallerServices = Pick<Services, 'database' | 'files' | 'httpClient'>;
@@ -83,9 +83,7 @@ export async function downloadAudio(
   options: DownloadOptions,
 ): Promise<void> {
   const { database, files } = services;
-  const recordings = (await readAssets(database, 'package')).filter(
-    asset => asset.kind === 'audio' && isAssetNeeded(asset, language),
-  );
+  const recordings = await readRecordings(database, language);
   const missingRecordings = new Set(await findMissingAssets(files, recordings));
   for (const recording of recordings.filter(asset => !missingRecordings.has(asset))) {
     if ((await files.hashFile(recording.path)) !== recording.sha256) {

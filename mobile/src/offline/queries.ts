@@ -1,6 +1,8 @@
 import { type Coordinates, toRadians } from '@okolo/common/geo';
+import type { Language } from '@okolo/common/localized';
 
 import type { DatabaseService, SqlValue } from '../services/database';
+import { isAssetNeeded } from './assets';
 import type { AssetOwner } from './statements';
 import type { ContentRecord, ContentTable, Installation, PackageAsset } from './types';
 
@@ -55,6 +57,15 @@ export async function readNearestPlaceIds(
 
 export function readAssets(database: DatabaseService, owner: AssetOwner): Promise<PackageAsset[]> {
   return readValues(database, 'assets WHERE owner = ? ORDER BY rowid', [owner]);
+}
+
+/** Returns the installed version's audio assets that `language` needs. */
+export async function readRecordings(
+  database: DatabaseService,
+  language: Language,
+): Promise<PackageAsset[]> {
+  const assets = await readAssets(database, 'package');
+  return assets.filter(asset => asset.kind === 'audio' && isAssetNeeded(asset, language));
 }
 
 export async function readReferencedPaths(database: DatabaseService): Promise<Set<string>> {

@@ -10,7 +10,7 @@ import { readInstallation, readRecords } from './queries';
 async function readSources(database: DatabaseService): Promise<PlannerSources | null> {
   const events = await readRecords(database, 'events');
   const news = await readRecords(database, 'news');
-  // Read last, so that tables emptied by "Delete offline data" never pass for deleted events.
+  // Read last, so that tables emptied by "Delete offline data" are not mistaken for deleted events.
   const installation = await readInstallation(database);
   return installation && { events, news, timeZone: installation.town.timeZone };
 }

@@ -1,7 +1,7 @@
-import { LANGUAGES, type Localized } from '@okolo/common/localized';
+import type { Localized } from '@okolo/common/localized';
 import { z } from 'zod';
 
-const localizedSchema = z.record(z.enum(LANGUAGES), z.string());
+import { localizedSchema } from './localizedSchema';
 
 /** A trail or a trip as it is walked. It is a copy, so an update cannot change a running walk. */
 export const courseSchema = z.object({

@@ -7,7 +7,7 @@ export const MAX_TRIP_NAME_LENGTH = 60;
 
 const timestampSchema = z.iso.datetime({ offset: true });
 
-export const plannerItemSchema = z.object({
+const plannerItemSchema = z.object({
   id: z.string(),
   kind: z.enum(['event', 'news', 'trip']),
   /** The id of the event, the news item or the planned trip. */
