@@ -23,12 +23,19 @@ class EmailAddress(Text):
     def __init__(self) -> None:
         super().__init__(
             required=True,
-            validate=[validate.Email(error="invalid_email"), limit_length(MAX_EMAIL_LENGTH)],
+            validate=[_validate_email, limit_length(MAX_EMAIL_LENGTH)],
             metadata={"format": "email"},
         )
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
         return normalize_email(super()._deserialize(value, *args, **kwargs))
+
+
+def _validate_email(email: str) -> None:
+    validate.Email(error="invalid_email")(email)
+    # Flask-Mail encodes a non-ASCII domain, but raises on a non-ASCII local part.
+    if not email.rpartition("@")[0].isascii():
+        raise ValidationError("invalid_email")
 
 
 def _reject_control_characters(password: str) -> None:

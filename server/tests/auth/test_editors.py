@@ -35,6 +35,11 @@ def test_invitation_holds_a_name_with_markup_as_plain_text(admin_client, outbox)
     assert outbox[0].html is None
 
 
+@pytest.mark.parametrize("email", ["żaneta@example.org", f"{EMAIL}\nBcc: other@example.org"])
+def test_address_that_is_invalid_in_a_mail_header_is_rejected(admin_client, email):
+    assert invite_editor(admin_client, email=email).json["fields"] == {"email": ["invalid_email"]}
+
+
 def test_address_cannot_be_invited_twice(admin_client):
     invite_editor(admin_client)
 

@@ -99,6 +99,12 @@ def test_news_feed_omits_drafts(client):
     assert find_in_feed(client, "atom:entry") == []
 
 
+def test_news_feed_omits_scheduled_news(client):
+    create_news_item(published_at=get_current_time() + timedelta(hours=1))
+
+    assert find_in_feed(client, "atom:entry") == []
+
+
 def test_news_feed_links_the_photo(client):
     photo = create_photo()
     create_news_item(image=photo)

@@ -79,6 +79,13 @@ def test_event_of_several_days_shows_its_date_range(client):
     assert "18.–20. Juni 2099" in get_page(client, place, "?lang=de").text_content()
 
 
+def test_draft_event_is_omitted(client):
+    place = create_place()
+    create_event(title={"pl": "Szkic"}, place_id=place.id, status=Status.DRAFT)
+
+    assert "Szkic" not in get_page(client, place).text_content()
+
+
 def test_nearby_places_are_published_and_nearest_first(client):
     place = create_place(lat=50.9)
     create_place(name={"pl": "Far"}, lat=50.92)

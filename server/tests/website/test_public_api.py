@@ -136,6 +136,12 @@ def test_scheduled_news_is_hidden(client):
     assert list_ids(client, "/public/news") == []
 
 
+def test_scheduled_news_item_is_not_found(client):
+    news_item = create_news_item(published_at=get_current_time() + timedelta(hours=1))
+
+    assert client.get(f"/public/news/{news_item.id}").status_code == 404
+
+
 @pytest.mark.parametrize(("query", "expected_count"), [("", 0), ("?includeEnded=true", 1)])
 def test_ended_event_is_listed_only_on_request(client, query, expected_count):
     create_event(start_at=get_current_time() - timedelta(days=1))
