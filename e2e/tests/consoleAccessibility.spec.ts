@@ -49,6 +49,14 @@ for (const colorScheme of ['light', 'dark'] as const) {
         await expectNoViolations(page);
       }
     });
+
+    test('the plaque page passes axe', async ({ page, stack }) => {
+      const { id } = await (await EditorApi.signIn(stack)).findItem<{ id: string }>('/places');
+
+      await signIn(page, stack, 'editor', `/places/${id}/plaque`);
+
+      await expectNoViolations(page);
+    });
   });
 }
 

@@ -91,6 +91,36 @@ test('explains why the last administrator cannot be deactivated', async ({ page,
   await expect(page.getByRole('alert')).toContainText('This is the only administrator.');
 });
 
+test('shows the administration menu to an editor whose role was changed', async ({
+  page,
+  stack,
+}) => {
+  await signIn(page, stack, 'admin', '/editors');
+  await getButton(page, `Edit ${logins.editor.displayName}`).click();
+  await page.getByLabel('Role').selectOption({ label: 'Administrator' });
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await openMenuEntry(page, 'Sign out');
+  await submitSignInForm(page, logins.editor);
+
+  await expect(getMenu(page).getByRole('link', { name: 'Editors' })).toBeVisible();
+});
+
+test('signs in an editor who was deactivated and reactivated', async ({ page, stack }) => {
+  const { displayName } = logins.editor;
+  await signIn(page, stack, 'admin', '/editors');
+  await getButton(page, `Deactivate ${displayName}`).click();
+  await getButton(page.getByRole('dialog'), 'Deactivate').click();
+  await getButton(page, `Reactivate ${displayName}`).click();
+  await expect(page.getByRole('row', { name: displayName })).toContainText('Active');
+
+  await openMenuEntry(page, 'Sign out');
+  await submitSignInForm(page, logins.editor);
+
+  await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
+});
+
 test('keeps the chosen language after a reload', async ({ page, stack }) => {
   await signIn(page, stack, 'editor');
 

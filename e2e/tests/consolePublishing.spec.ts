@@ -61,10 +61,7 @@ test('shows a version that another editor publishes', async ({ page, stack }) =>
   await expect(getVersionHeading(page, 2)).toBeVisible();
 });
 
-test('catches up with a job that finished while the socket was disconnected', async ({
-  page,
-  stack,
-}) => {
+test('reloads a job that finished while the socket was disconnected', async ({ page, stack }) => {
   const socket = await interceptSocket(page);
   await signIn(page, stack, 'editor', '/publish');
   await expect.poll(socket.hasConnected).toBe(true);
@@ -87,10 +84,10 @@ test('follows jobs while every socket closes during the handshake', async ({ pag
   await expect(getVersionHeading(page, 2)).toBeVisible();
 });
 
-test.describe('when a part of the server is down', () => {
+test.describe('when a server dependency is unavailable', () => {
   test.beforeEach(({ page, stack }) => signIn(page, stack, 'editor', '/publish'));
 
-  test('says that no worker takes the job', async ({ page, stack }) => {
+  test('reports that no worker has started the job', async ({ page, stack }) => {
     await stack.stopProcess('worker');
 
     await getButton(page, 'Publish new version').click();
@@ -98,7 +95,7 @@ test.describe('when a part of the server is down', () => {
     await expect(page.getByText('background worker is busy or stopped')).toBeVisible();
   });
 
-  test('says that the job waits for the queue', async ({ page, stack }) => {
+  test('reports that the job waits for the queue', async ({ page, stack }) => {
     await simulateRedisFailure(stack);
 
     await getButton(page, 'Publish new version').click();
@@ -106,7 +103,7 @@ test.describe('when a part of the server is down', () => {
     await expect(page.getByText('starts by itself when the queue is back')).toBeVisible();
   });
 
-  test('says that the storage failed the build', async ({ page, stack }) => {
+  test('reports the storage error that failed the build', async ({ page, stack }) => {
     simulateStorageFailure(stack);
 
     await getButton(page, 'Publish new version').click();
@@ -118,7 +115,7 @@ test.describe('when a part of the server is down', () => {
 test.describe('on an empty installation', () => {
   test.use({ dataset: 'empty' });
 
-  test('says why a build failed', async ({ page, stack }) => {
+  test('reports the cause of a failed build', async ({ page, stack }) => {
     await signIn(page, stack, 'editor', '/publish');
 
     await (await EditorApi.signIn(stack)).send('POST', '/publish');

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getTextbox, signIn } from '../support/consoleSteps';
 import { EditorApi } from '../support/editorApi';
+import { simulateWebhookFailure } from '../support/failureSteps';
 import { expect, test } from '../support/fixtures';
 import type { Stack } from '../support/stack';
 
@@ -47,7 +48,7 @@ test('a double click and a retry after a lost response send one notice', async (
   expect(await listSentNotices(stack)).toHaveLength(1);
 });
 
-test('text edited after a lost response warns that a version went out', async ({ page, stack }) => {
+test('text edited after a lost response warns that a version was sent', async ({ page, stack }) => {
   await dropNextResponse(page, stack);
   await getButton(page, 'Send').click();
   await getButton(page, 'Send now').click();
@@ -71,6 +72,18 @@ test('the history follows the delivery without a reload', async ({ page, stack }
   stack.startProcess('worker');
 
   await expect(status).toContainText('Sent', { timeout: 60_000 });
+});
+
+test('a delivery that the webhook refused succeeds on Retry', async ({ page, stack }) => {
+  await simulateWebhookFailure(stack);
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Send now').click();
+  const status = page.getByRole('row', { name: TITLE }).getByRole('status');
+  await expect(status).toContainText(/Not forwarded.*webhook refused it/, { timeout: 60_000 });
+
+  await getButton(status, 'Retry').click();
+
+  await expect(status).toContainText('Sent');
 });
 
 test('a target withdrawn meanwhile is refused beside its field', async ({ page, stack }) => {
