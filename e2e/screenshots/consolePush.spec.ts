@@ -2,10 +2,12 @@ import type { ApiSchemas } from '@okolo/common/api';
 
 import { getButton, getTextbox, signIn } from '../support/consoleSteps';
 import { EditorApi } from '../support/editorApi';
+import { simulateWebhookFailure } from '../support/failureSteps';
 import { expect, test } from '../support/fixtures';
 import { saveScreenshot } from '../support/screenshots';
 
 test('push composer', async ({ page, stack }) => {
+  await simulateWebhookFailure(stack);
   await signIn(page, stack, 'editor', '/push');
   await getButton(page, 'Send').click();
   await saveScreenshot(page, 'console', 'push-invalid');
@@ -20,6 +22,10 @@ test('push composer', async ({ page, stack }) => {
   await saveScreenshot(page, 'console', 'push-confirmation');
 
   await getButton(page, 'Send now').click();
+  await getButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'console', 'push-history-failed');
+
+  await getButton(page, 'Retry').click();
   await expect(page.getByRole('row', { name: 'Jutro koncert' })).toContainText('Sent');
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.getByRole('table').scrollIntoViewIfNeeded();
