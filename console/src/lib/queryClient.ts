@@ -10,7 +10,7 @@ export const LOAD_ONCE_OPTIONS = {
 
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
-    // 'always' turns being offline into an error with Retry, instead of an endless wait.
+    // With 'always', an offline request fails and shows Retry. The default mode pauses it.
     queries: {
       networkMode: 'always',
       refetchOnReconnect: true,

@@ -44,7 +44,7 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders the loading and error states of `query`. Loaded data outlives a failed refresh. */
+/** Renders the loading and error states of `query`. Cached data stays after a failed refetch. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
   const { t } = useTranslation();
   if (query.data !== undefined) {

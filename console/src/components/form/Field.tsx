@@ -79,7 +79,7 @@ export function FieldGroup({
   );
 }
 
-/** Puts fields side by side where there is room. */
+/** Lays fields out in a row that wraps. */
 export function FieldRow({ children }: { children: ReactNode }) {
   return <div className={styles.fieldRow}>{children}</div>;
 }

@@ -64,7 +64,7 @@ export function LocationField({ pinIcon, pinColor, renderOverlay }: LocationFiel
 
   function validateCoordinates(value: string): string | undefined {
     const code = getCoordinatesErrorCode(value, townBounds);
-    // The server accepts a position a little outside the bounds, so it has the last word.
+    // The server accepts a position within a margin of `townBounds`, so it validates this case.
     return code === 'outside_town' ? undefined : code;
   }
 

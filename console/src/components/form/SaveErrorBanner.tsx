@@ -10,7 +10,7 @@ interface SaveErrorBannerProps {
   onOverwrite: () => void;
 }
 
-/** Explains a failed save, and offers a way out when another editor got there first. */
+/** Shows the error of a failed save. A revision conflict gets actions that resolve it. */
 export function SaveErrorBanner({ error, onReload, onOverwrite }: SaveErrorBannerProps) {
   const { t } = useTranslation('content');
   switch (getApiError(error)?.code) {

@@ -23,7 +23,7 @@ export async function changePassword(currentPassword: string, password: string):
   startSession(await putJson<Session>('/auth/password', { currentPassword, password }));
 }
 
-/** Picks up a name or role that an administrator has changed since sign-in. */
+/** Updates the session's editor, whose name or role may have changed since sign-in. */
 export async function refreshEditor(): Promise<ApiSchemas['Editor']> {
   const editor = await getJson<ApiSchemas['Editor']>('/auth/me');
   updateSessionEditor(editor);

@@ -4,7 +4,7 @@ import { Link } from 'react-router';
 
 import { Thumbnail } from '../../components/common/Thumbnail';
 import { useFormat } from '../../hooks/useFormat';
-import { CONTENT_KINDS, type ContentKind } from '../content/contentKinds';
+import { CONTENT_KINDS } from '../content/contentKinds';
 import styles from './CountTiles.module.css';
 
 export function CountTiles({ counts }: { counts: ApiSchemas['ContentCounts'] }) {
@@ -12,8 +12,7 @@ export function CountTiles({ counts }: { counts: ApiSchemas['ContentCounts'] }) 
   const { formatNumber } = useFormat();
   return (
     <div className={styles.tiles}>
-      {(Object.keys(CONTENT_KINDS) as ContentKind[]).map(kind => {
-        const { path, namespace, icon } = CONTENT_KINDS[kind];
+      {Object.values(CONTENT_KINDS).map(({ kind, path, namespace, icon }) => {
         const { total, draft } = counts[kind];
         return (
           <Link key={kind} to={path} className={styles.tile}>

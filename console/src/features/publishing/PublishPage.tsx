@@ -12,7 +12,7 @@ import { QueryView } from '../../components/common/StateViews';
 import { useDashboard } from '../../hooks/useDashboard';
 import { isJobActive, useLatestJob, type Job } from '../../hooks/useJob';
 import { postJson } from '../../lib/apiClient';
-import { CONTENT_KINDS, type ContentKind } from '../content/contentKinds';
+import { CONTENT_KINDS } from '../content/contentKinds';
 import { ChangesCard } from './ChangesCard';
 import { HistoryCard } from './HistoryCard';
 import { LiveVersionCard } from './LiveVersionCard';
@@ -82,15 +82,13 @@ export function PublishPage() {
 
 function DraftsBanner({ counts }: { counts: ApiSchemas['ContentCounts'] }) {
   const { t } = useTranslation(['publishing', 'common']);
-  const kinds = (Object.keys(CONTENT_KINDS) as ContentKind[]).filter(
-    kind => counts[kind].draft > 0,
-  );
+  const kinds = Object.values(CONTENT_KINDS).filter(({ kind }) => counts[kind].draft > 0);
   if (kinds.length === 0) {
     return null;
   }
-  const links = kinds.map(kind => (
-    <LinkButton key={kind} to={`${CONTENT_KINDS[kind].path}?status=draft`} size="small">
-      {t(`common:navigation.${CONTENT_KINDS[kind].namespace}`)}: {counts[kind].draft}
+  const links = kinds.map(({ kind, path, namespace }) => (
+    <LinkButton key={kind} to={`${path}?status=draft`} size="small">
+      {t(`common:navigation.${namespace}`)}: {counts[kind].draft}
     </LinkButton>
   ));
   return <Banner actions={links}>{t('draftsExcluded')}</Banner>;

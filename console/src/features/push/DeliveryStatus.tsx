@@ -25,7 +25,7 @@ export function DeliveryStatus({ notice }: { notice: PushNotice }) {
     mutationFn: () => postJson(`/push/${notice.id}/delivery`),
     onError: error => toast.error(getErrorMessage(error)),
   });
-  // An old notice outlives its job, which the server deletes.
+  // The server deletes old jobs, so `job` is null for an old notice.
   const status = job?.status ?? 'succeeded';
   const deviceCount = job?.result?.deviceCount;
 

@@ -21,7 +21,7 @@ describe('createTargetOptions', () => {
     expect(listTitles(event)).toEqual([]);
   });
 
-  it('keeps an event that is under way', () => {
+  it('keeps an event that is in progress', () => {
     const event = createTarget('Wystawa', {
       startAt: '2027-06-01T10:00Z',
       endAt: '2027-08-01T18:00Z',

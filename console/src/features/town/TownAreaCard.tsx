@@ -47,7 +47,7 @@ function createOutline({ west, south, east, north }: Bounds): LineString {
   };
 }
 
-/** Keeps the corner pins clear of the map's controls. */
+/** Widens the bounds so that the corner pins do not overlap the map's controls. */
 function addMargin({ west, south, east, north }: Bounds): Bounds {
   const marginDeg = (east - west) / 5;
   return { west: west - marginDeg, south, east: east + marginDeg, north };
