@@ -1,101 +1,87 @@
-import { common } from '@okolo/mobile/src/i18n/translations/common';
-import { download } from '@okolo/mobile/src/i18n/translations/download';
-import { map } from '@okolo/mobile/src/i18n/translations/map';
-import { places } from '@okolo/mobile/src/i18n/translations/places';
-import { settings } from '@okolo/mobile/src/i18n/translations/settings';
-import type { Page } from '@playwright/test';
-
-import { chooseLanguage, installGuide, openTab } from '../support/appSteps';
+import { chooseLanguage, openTab } from '../support/appSteps';
 import { expect, test } from '../support/fixtures';
-import { openPhone, setDeviceState, waitForMaps } from '../support/phone';
-import { PHONE_VARIANTS, saveScreenshot } from '../support/screenshots';
+import { setDeviceState } from '../support/phone';
+import { startInstalledSession, startSession } from '../support/phoneSession';
+import { PHONE_VARIANTS } from '../support/screenshots';
 
-function pressButton(phone: Page, name: string): Promise<void> {
-  return phone.getByRole('button', { name }).first().click();
-}
-
-for (const { name: variant, language, options } of PHONE_VARIANTS) {
-  const { tabs } = common[language];
-
-  test(`first run, ${variant}`, async ({ browser, stack }) => {
-    const phone = await openPhone(browser, stack.previewUrl, options);
-    const save = (name: string) => saveScreenshot(phone, variant, name);
+for (const variant of PHONE_VARIANTS) {
+  test(`first run, ${variant.name}`, async ({ browser, stack }) => {
+    const { phone, t, pressButton, captureScreen } = await startSession(browser, stack, variant);
     await expect(phone.getByRole('radiogroup')).toBeVisible();
-    await save('language');
+    await captureScreen('language');
 
     await setDeviceState(phone, { connection: 'offline' });
-    await chooseLanguage(phone, language);
-    await save('download-offline');
+    await chooseLanguage(phone, variant.language);
+    await captureScreen('download-offline');
 
-    await pressButton(phone, download[language].later);
-    await save('home-without-guide');
-    await openTab(phone, tabs.Places);
-    await save('places-without-guide');
+    await pressButton(t('download.later'));
+    await captureScreen('home-without-guide');
+    await openTab(phone, t('common.tabs.Places'));
+    await captureScreen('places-without-guide');
 
     await setDeviceState(phone, { connection: 'wifi' });
-    await pressButton(phone, common[language].noGuide.action);
-    await expect(phone.getByText(download[language].total)).toBeVisible();
-    await save('download');
+    await pressButton(t('common.noGuide.action'));
+    await expect(phone.getByText(t('download.total'))).toBeVisible();
+    await captureScreen('download');
 
     await phone.context().route('**/*.m4a', () => {});
-    await pressButton(phone, download[language].start);
+    await pressButton(t('download.start'));
     await expect(phone.getByText(/[1-9]\d%/)).toBeVisible();
-    await save('download-progress');
+    await captureScreen('download-progress');
 
     await phone.context().route('**/*.m4a', route => route.abort());
-    await pressButton(phone, common[language].cancel);
-    await pressButton(phone, download[language].start);
-    await expect(phone.getByText(download[language].failed)).toBeVisible();
-    await save('download-failed');
+    await pressButton(t('common.cancel'));
+    await pressButton(t('download.start'));
+    await expect(phone.getByText(t('download.failed'))).toBeVisible();
+    await captureScreen('download-failed');
     await phone.context().close();
   });
 
-  test(`places, map and settings, ${variant}`, async ({ browser, stack }) => {
+  test(`places, map and settings, ${variant.name}`, async ({ browser, stack }) => {
     await stack.waitForWeather();
-    const phone = await openPhone(browser, stack.previewUrl, options);
-    const save = (name: string) => saveScreenshot(phone, variant, name);
-    await installGuide(phone, language);
+    const { phone, t, pressButton, pressText, captureScreen, captureMap } =
+      await startInstalledSession(browser, stack, variant);
 
-    await openTab(phone, tabs.Places);
-    await save('places-without-location');
-    await pressButton(phone, places[language].location.title);
-    await save('places');
+    await openTab(phone, t('common.tabs.Places'));
+    await captureScreen('places-without-location');
+    await pressText(t('places.location.title'));
+    await captureScreen('places');
     await phone.getByRole('searchbox').fill('xyz');
-    await save('places-no-match');
+    await captureScreen('places-no-match');
     await phone.getByRole('searchbox').fill('zamek');
-    await pressButton(phone, places[language].category.monument);
-    await save('place-detail');
+    await phone
+      .getByRole('button', { name: t('places.category.monument') })
+      .first()
+      .click();
+    await captureScreen('place-detail');
 
-    await pressButton(phone, places[language].showOnMap);
-    await waitForMaps(phone);
-    await save('map-selected');
-    await pressButton(phone, map[language].locate);
-    await waitForMaps(phone);
-    await save('map-located');
+    await pressButton(t('places.showOnMap'));
+    await captureMap('map-selected');
+    await pressButton(t('map.locate'));
+    await captureMap('map-located');
 
     await setDeviceState(phone, { notifications: 'granted' });
     await phone.reload();
-    await openTab(phone, tabs.Map);
-    await waitForMaps(phone);
-    await save('map');
-    await openTab(phone, tabs.Home);
-    await save('home');
+    await openTab(phone, t('common.tabs.Map'));
+    await captureMap('map');
+    await openTab(phone, t('common.tabs.Home'));
+    await captureScreen('home');
 
-    await pressButton(phone, settings[language].title);
-    await save('settings');
-    await pressButton(phone, settings[language].deleteData);
-    await save('settings-delete');
-    await pressButton(phone, common[language].cancel);
-    await pressButton(phone, settings[language].credits.title);
-    await save('credits');
+    await pressButton(t('settings.title'));
+    await captureScreen('settings');
+    await pressButton(t('settings.deleteData'));
+    await captureScreen('settings-delete');
+    await pressButton(t('common.cancel'));
+    await pressButton(t('settings.credits.title'));
+    await captureScreen('credits');
 
     await phone.context().route('**/content/latest', async route => {
       const response = await route.fetch();
       await route.fulfill({ response, json: { ...(await response.json()), version: 99 } });
     });
     await phone.reload();
-    await expect(phone.getByText(download[language].update.title)).toBeVisible();
-    await save('home-update');
+    await expect(phone.getByText(t('download.update.title'))).toBeVisible();
+    await captureScreen('home-update');
     await phone.context().close();
   });
 }
