@@ -1,4 +1,4 @@
-const { cleanup } = require('@testing-library/react-native/pure');
+const { cleanupAsync } = require('@testing-library/react-native/pure');
 
 require('react-native-reanimated').setUpTests();
 
@@ -17,4 +17,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Testing Library's own hook yields to the event loop before it unmounts, so the app's pending
 // timers would update state outside `act`. This hook runs first.
-afterEach(cleanup);
+afterEach(cleanupAsync);
