@@ -53,6 +53,8 @@ function createPointLayers(
         'text-size': 12,
         'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
         'text-radial-offset': 0.9,
+        // A larger collision box shows fewer labels in the overview of a dense network.
+        'text-padding': ['interpolate', ['linear'], ['zoom'], 12, 8, 15, 2],
       },
       paint: {
         'text-color': palette.text,
