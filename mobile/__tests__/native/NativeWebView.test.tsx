@@ -12,6 +12,12 @@ it('keeps the library from handing any URL to another app', () => {
   expect(screen.root).toHaveProp('originWhitelist', ['*']);
 });
 
+it('loads an http URL over https', () => {
+  render(<NativeWebView url="http://example.org/menu" />);
+
+  expect(screen.root).toHaveProp('source', { uri: 'https://example.org/menu' });
+});
+
 it('refuses a navigation that shouldLoadUrl refuses', () => {
   render(<NativeWebView url="https://example.org" shouldLoadUrl={url => url !== 'tel:1'} />);
 

@@ -34,7 +34,8 @@ export function NativeWebView({
   return (
     <WebView
       ref={webViewRef}
-      source={{ uri: url }}
+      // Release builds forbid plain HTTP, and nearly every site also serves HTTPS.
+      source={{ uri: url.replace(/^http:/i, 'https:') }}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={request => shouldLoadUrl(request.url)}
       // Android would open target="_blank" links in the system browser.
