@@ -18,7 +18,7 @@ const plannerItemSchema = z.object({
   date: z.iso.date(),
   startAt: timestampSchema.nullable(),
   endAt: timestampSchema.nullable(),
-  /** False while the installed content lacks the event or the news item. */
+  /** False while the event or the news item is deleted or withdrawn. */
   isAvailable: z.boolean(),
   reminder: z.enum(REMINDERS),
   createdAt: timestampSchema,

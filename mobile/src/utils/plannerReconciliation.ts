@@ -1,10 +1,15 @@
 import type { ApiSchemas } from '@okolo/common/api';
 import { type Language, resolveLocalized } from '@okolo/common/localized';
 import { getTownDay } from '@okolo/common/townTime';
+import { millisecondsInDay } from 'date-fns/constants';
 
+import { hasItemEnded } from './plannerDays';
 import type { Planner, PlannerItem } from './plannerItems';
 
 type Event = ApiSchemas['Event'];
+
+/** The server omits an event this long after its end, so its absence is then no deletion. */
+const EVENT_RETENTION_MS = 365 * millisecondsInDay;
 
 export interface PlannerSources {
   events: Event[];
@@ -32,7 +37,7 @@ function reconcileItem(
       const event = sources.events.find(({ id }) => id === item.refId);
       return event
         ? { ...item, ...copyEventFields(event, language, sources.timeZone), isAvailable: true }
-        : { ...item, isAvailable: false };
+        : { ...item, isAvailable: hasItemEnded(item, Date.now() - EVENT_RETENTION_MS) };
     }
     case 'news': {
       const newsItem = sources.news.find(({ id }) => id === item.refId);
