@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { MapElement } from '../../dev/preview/MapView';
 import { installGuide, openTab } from '../support/appSteps';
 import { EditorApi } from '../support/editorApi';
 import { expect, test } from '../support/fixtures';
@@ -8,7 +9,9 @@ import { setDeviceState, waitForMaps } from '../support/phone';
 function getRenderedLayerIds(phone: Page): Promise<string[]> {
   return phone
     .locator('.maplibregl-map')
-    .evaluate(({ map }) => [...new Set(map.queryRenderedFeatures().map(({ layer }) => layer.id))]);
+    .evaluate(({ map }: MapElement) => [
+      ...new Set(map.queryRenderedFeatures().map(({ layer }) => layer.id)),
+    ]);
 }
 
 test('a published place shows on the map and with its photo after a cold start without the server', async ({
