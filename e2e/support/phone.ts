@@ -1,3 +1,4 @@
+import type { MapElement } from '../../dev/preview/MapView';
 import type { DeviceState } from '@okolo/dev/preview/simulator';
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
@@ -30,7 +31,7 @@ export async function setDeviceState(phone: Page, change: Partial<DeviceState>):
 /** Waits until every map on the page has drawn its tiles. */
 export async function waitForMaps(page: Page): Promise<void> {
   await page.waitForFunction(() => {
-    const containers = [...document.querySelectorAll('.maplibregl-map')];
+    const containers = [...document.querySelectorAll<MapElement>('.maplibregl-map')];
     return containers.length > 0 && containers.every(({ map }) => map.loaded() && !map.isMoving());
   });
 }
