@@ -1,4 +1,3 @@
-import type { LocalNotification } from '@okolo/mobile/src/services/notifications';
 import { useEffect, useReducer, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 
@@ -58,7 +57,7 @@ function ControlPanel() {
         <button>Hold it up to the scanner</button>
       </form>
       <h2>Notifications</h2>
-      {simulator.notifications.shown.map((notification: LocalNotification, index) => (
+      {simulator.notifications.shown.map((notification, index) => (
         <button key={index} onClick={() => simulator.notifications.pressNotification(notification)}>
           <strong>{notification.title}</strong> {notification.body}
         </button>

@@ -6,7 +6,7 @@ import { resumeApp } from '../support/appState';
 import { resetClock, setClock } from '../support/clock';
 import { createEvent } from '../support/factories';
 import { createInstalledPhone, type Phone } from '../support/phone';
-import { createPlannedTrip, createPlannerItem } from '../support/plannerFactories';
+import { createPlannedTrip, createTripItem } from '../support/plannerFactories';
 import { launchApp, navigateTo, pressButton, pressByRole, pressTab } from '../support/renderApp';
 import {
   createNotifiablePhone,
@@ -89,13 +89,7 @@ it('changes from the planner', async () => {
 it('precedes the start time chosen for a trip', async () => {
   const phone = await createNotifiablePhone();
   const trip = createPlannedTrip();
-  const item = createPlannerItem({
-    kind: 'trip',
-    refId: trip.id,
-    title: trip.name,
-    startAt: null,
-    endAt: null,
-  });
+  const item = createTripItem(trip);
   await updatePlanner(phone.services.storage, planner => upsertItem(planner, item, trip));
   await launchApp(phone);
   await pressTab('Planner');

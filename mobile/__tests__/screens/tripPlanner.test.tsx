@@ -13,7 +13,7 @@ import {
   pressMapFeature,
 } from '../support/outdoorSteps';
 import { createInstalledPhone } from '../support/phone';
-import { createPlannedTrip, createPlannerItem } from '../support/plannerFactories';
+import { createPlannedTrip, createTripItem } from '../support/plannerFactories';
 import { launchApp, pressButton, pressByRole, pressTab } from '../support/renderApp';
 import { createSegment, createTrailContent } from '../support/trailFactories';
 
@@ -165,13 +165,7 @@ describe('a saved trip', () => {
       nodeIds: ['A', 'B', 'C'],
       segmentIds: ['AB', 'BC'],
     });
-    const item = createPlannerItem({
-      kind: 'trip',
-      refId: trip.id,
-      title: trip.name,
-      startAt: null,
-      endAt: null,
-    });
+    const item = createTripItem(trip);
     await updatePlanner(phone.services.storage, planner => upsertItem(planner, item, trip));
     await launchApp(phone);
     await pressTab('Planner');

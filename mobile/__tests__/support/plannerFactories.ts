@@ -27,3 +27,7 @@ export function createPlannedTrip(overrides: Partial<PlannedTrip> = {}): Planned
     ...overrides,
   };
 }
+
+export function createTripItem({ id, name }: PlannedTrip): PlannerItem {
+  return createPlannerItem({ kind: 'trip', refId: id, title: name, startAt: null, endAt: null });
+}
